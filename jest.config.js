@@ -1,0 +1,31 @@
+const UNTRANSPILED_PACKAGES = [
+  'react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@gorhom',
+  'color[^/]*',
+  'immer',
+  'p-queue',
+  'p-timeout',
+  'react-error-boundary',
+  'react-redux',
+  'uuid',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  testEnvironment: '<rootDir>/mocks/realmEnvironment.js',
+  testMatch: ['<rootDir>/__tests__/**/*-test.js'],
+  testTimeout: 60000,
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup.js',
+    '<rootDir>/mocks/jestSetup.js',
+  ],
+  transform: {
+    '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+  },
+  transformIgnorePatterns: [
+    `node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`,
+  ],
+};
