@@ -1,0 +1,3 @@
+export {DAYS} from './days';
+export {SCENARIOS, createHomeOfSize} from './scenarios';
+export {seedHome} from './seedHome';
