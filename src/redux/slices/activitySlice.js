@@ -1,0 +1,43 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+// The operations in progress, each as a set of ids. `pushingLightIds` is the
+// sync queue: one push at a time for each light.
+export const activitySlice = createSlice({
+  name: 'activity',
+  initialState: {
+    pushingLightIds: {},
+    removingLightIds: {},
+    identifyingDeviceIds: {},
+  },
+  reducers: {
+    pushesStarted: (state, {payload: lightIds}) => {
+      for (const lightId of lightIds) {
+        state.pushingLightIds[lightId] = true;
+      }
+    },
+    pushEnded: (state, {payload: {lightId}}) => {
+      delete state.pushingLightIds[lightId];
+    },
+    removalStarted: (state, {payload: {lightId}}) => {
+      state.removingLightIds[lightId] = true;
+    },
+    removalEnded: (state, {payload: {lightId}}) => {
+      delete state.removingLightIds[lightId];
+    },
+    identifyStarted: (state, {payload: {deviceId}}) => {
+      state.identifyingDeviceIds[deviceId] = true;
+    },
+    identifyEnded: (state, {payload: {deviceId}}) => {
+      delete state.identifyingDeviceIds[deviceId];
+    },
+  },
+});
+
+export const {
+  pushesStarted,
+  pushEnded,
+  removalStarted,
+  removalEnded,
+  identifyStarted,
+  identifyEnded,
+} = activitySlice.actions;

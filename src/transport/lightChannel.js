@@ -1,0 +1,135 @@
+import noop from 'lodash/noop';
+import PQueue from 'p-queue';
+import {createUnreachableError} from './errors';
+import {waitForDelay} from './events';
+import {COMMAND_UUID} from './gatt';
+import {createStateMessage} from './messages';
+
+const ADVERTISEMENT_TIMEOUT_MS = 2000;
+const POLL_DEFERRAL_MS = 100;
+
+/**
+ * Transport selection for one light: Wi-Fi if it answers, otherwise Bluetooth
+ * if the light is in range. Writes arrive in order across both transports.
+ */
+export const createLightChannel = ({light, wifi, ble, signal}) => {
+  const {deviceId} = light;
+  const {pool, presence} = ble;
+  const writeQueue = new PQueue({concurrency: 1});
+  let isWifiFailing = false;
+  let waitingCommand = null;
+  let activeRead = null;
+
+  const setWifiFailing = value => {
+    isWifiFailing = value;
+    presence.setTracked(deviceId, value && !signal.aborted);
+  };
+
+  const runOverWifi = async sendRequest => {
+    try {
+      const reply = await sendRequest();
+      setWifiFailing(false);
+      return reply;
+    } catch (error) {
+      setWifiFailing(error.reason === 'unreachable');
+      throw error;
+    }
+  };
+
+  const isOnBluetooth = () => isWifiFailing && presence.isInRange(deviceId);
+
+  const writeOverWifi = message =>
+    runOverWifi(() => wifi.writeMessage(message));
+
+  const writeOverBluetooth = async message => {
+    const isInRange = await presence.waitUntilInRange(deviceId, {
+      timeoutMs: ADVERTISEMENT_TIMEOUT_MS,
+      signal,
+    });
+    if (!isInRange) {
+      throw createUnreachableError(`deviceId=${deviceId} is not advertising`);
+    }
+    await pool.runWithConnection(
+      deviceId,
+      connection => connection.writeJson(COMMAND_UUID, message.body),
+      signal,
+    );
+  };
+
+  const deliverMessage = async message => {
+    // The poll in flight holds the HTTP slot, and tells whether Wi-Fi answers.
+    if (activeRead && !isWifiFailing) {
+      await activeRead.catch(noop);
+    }
+    const [writePreferred, writeFallback] = isWifiFailing
+      ? [writeOverBluetooth, writeOverWifi]
+      : [writeOverWifi, writeOverBluetooth];
+    try {
+      await writePreferred(message);
+    } catch (error) {
+      if (error.reason === 'refused') {
+        throw error;
+      }
+      await writeFallback(message);
+    }
+  };
+
+  const writeMessage = message => writeQueue.add(() => deliverMessage(message));
+
+  /**
+   * Resolves with {isSuperseded}. At most one state waits behind the write in
+   * flight; a newer state replaces it, and both settle with the one write.
+   */
+  const writeState = async state => {
+    const command = waitingCommand ?? {};
+    command.state = state;
+    if (!waitingCommand) {
+      waitingCommand = command;
+      command.delivery = writeQueue.add(
+        () => {
+          waitingCommand = null;
+          return deliverMessage(createStateMessage(command.state));
+        },
+        {priority: 1},
+      );
+    }
+    await command.delivery;
+    return {isSuperseded: command.state !== state};
+  };
+
+  /** Resolves with {connection, state}. Bluetooth has no read: `state` is null. */
+  const readState = async () => {
+    // A poll yields to writes for as long as the light acknowledges them.
+    while (writeQueue.pending > 0 && wifi.isVerified() && !signal.aborted) {
+      await waitForDelay(POLL_DEFERRAL_MS, signal);
+    }
+    activeRead ??= runOverWifi(wifi.readState).finally(() => {
+      activeRead = null;
+    });
+    try {
+      return {connection: 'wifi', state: await activeRead};
+    } catch (error) {
+      if (!isOnBluetooth()) {
+        throw error;
+      }
+      return {connection: 'ble', state: null};
+    }
+  };
+
+  /** Connects ahead of a likely command. A failure is left to that command. */
+  const prepareConnection = () => {
+    if (isOnBluetooth()) {
+      pool.runWithConnection(deviceId, noop, signal).catch(noop);
+    }
+  };
+
+  setWifiFailing(light.connection === 'ble');
+
+  return {
+    prepareConnection,
+    readState,
+    setWifiFailing,
+    writeMessage,
+    writeState,
+  };
+};
