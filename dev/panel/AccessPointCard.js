@@ -1,0 +1,17 @@
+import {createFieldBinder} from './fieldProps';
+import {TextField} from './TextField';
+
+export const AccessPointCard = ({simulator}) => {
+  const bindField = createFieldBinder(
+    simulator.getAccessPoint(),
+    simulator.updateAccessPoint,
+  );
+  return (
+    <section className="card" aria-label="Router">
+      <h3>Router</h3>
+      <TextField label="Network" {...bindField('ssid')} />
+      <TextField label="Password" {...bindField('password')} />
+      <p className="hint">Change either, and every light drops off Wi-Fi.</p>
+    </section>
+  );
+};

@@ -1,0 +1,54 @@
+@font-face {
+  font-family: Figtree-Regular;
+  src: url('../../src/assets/fonts/Figtree-Regular.ttf');
+  font-weight: 100 900;
+}
+
+@font-face {
+  font-family: Figtree-Medium;
+  src: url('../../src/assets/fonts/Figtree-Medium.ttf');
+  font-weight: 100 900;
+}
+
+@font-face {
+  font-family: Figtree-SemiBold;
+  src: url('../../src/assets/fonts/Figtree-SemiBold.ttf');
+  font-weight: 100 900;
+}
+
+@font-face {
+  font-family: Figtree-Bold;
+  src: url('../../src/assets/fonts/Figtree-Bold.ttf');
+  font-weight: 100 900;
+}
+
+@font-face {
+  font-family: MaterialDesignIcons;
+  src: url('../../node_modules/@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+
+#root {
+  display: flex;
+  flex-direction: column;
+}
+
+/* A phone's scroll indicators take no width. */
+.app * {
+  scrollbar-width: none;
+}
+
+/*
+ * A page cannot set env(safe-area-inset-*), so this overrides the padding of
+ * the element with which react-native-safe-area-context measures it.
+ */
+.insets > [style*='safe-area-inset'] {
+  padding: 47px 0 34px !important;
+}
