@@ -25,7 +25,7 @@ export const Panel = ({simulator, preview}) => {
         <ScenarioLinks />
       </header>
       <p className="hint">
-        The phone runs the real app against these simulated lights.{' '}
+        The real app, with simulated lights.{' '}
         {hasSavedLight
           ? 'Switch off a light’s Wi-Fi and the app uses Bluetooth; switch off both and the light goes offline.'
           : 'Tap “Add light”, pick one, and enter the router’s password from below.'}

@@ -1,4 +1,4 @@
-.panel :is(button, select, input[type='text']) {
+.panel :where(button, select, input[type='text']) {
   box-sizing: border-box;
   height: 32px;
   padding: 0 10px;
