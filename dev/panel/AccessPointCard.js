@@ -11,7 +11,7 @@ export const AccessPointCard = ({simulator}) => {
       <h3>Router</h3>
       <TextField label="Network" {...bindField('ssid')} />
       <TextField label="Password" {...bindField('password')} />
-      <p className="hint">Change either, and every light drops off Wi-Fi.</p>
+      <p className="hint">A change drops lights off Wi-Fi.</p>
     </section>
   );
 };

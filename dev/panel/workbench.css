@@ -35,6 +35,8 @@
   min-width: 0;
   padding-right: 28px;
   overflow-y: auto;
+  /* Keeps a focused control above the request log. */
+  scroll-padding-bottom: 170px;
 }
 
 .panel-content {
