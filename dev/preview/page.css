@@ -27,17 +27,21 @@
   src: url('../../node_modules/@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
 }
 
-html,
-body,
-#root {
-  height: 100%;
+body {
   margin: 0;
   overflow: hidden;
 }
 
+/*
+ * Fixed, so that the body has no height. The stack navigator lets a screen
+ * that fills the body grow with its content, and its lists then cannot scroll.
+ */
 #root {
+  position: fixed;
+  inset: 0;
   display: flex;
   flex-direction: column;
+  overflow: hidden;
 }
 
 /* A phone's scroll indicators take no width. */
