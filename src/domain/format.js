@@ -1,10 +1,13 @@
 import dayjs from 'dayjs';
 import relativeTime from 'dayjs/plugin/relativeTime';
 import updateLocale from 'dayjs/plugin/updateLocale';
+import sortBy from 'lodash/sortBy';
 import {
+  DAY_NAMES,
   EVERY_DAY,
   getDayIndex,
   getDayIndexes,
+  hasDay,
   MINUTES_PER_DAY,
   SHORT_DAY_NAMES,
   WEEKDAYS,
@@ -24,6 +27,14 @@ export const MODE_LABELS = {
   manual: 'Manual',
   schedule: 'Schedule',
   auto: 'Auto',
+};
+
+export const SENSITIVITY_LABELS = {low: 'Low', medium: 'Medium', high: 'High'};
+
+const CONNECTION_LABELS = {
+  wifi: 'Wi-Fi',
+  ble: 'Bluetooth',
+  connecting: 'Connecting…',
 };
 
 export const formatCount = (count, noun) =>
@@ -50,9 +61,8 @@ export const formatElapsedTime = (timestampMs, nowMs) =>
 
 export const formatConnection = ({connection, offlineLastSeenAt}, nowMs) => {
   if (connection !== 'offline') {
-    return {wifi: 'Wi-Fi', ble: 'Bluetooth', connecting: 'Connecting…'}[
-      connection
-    ];
+    // A zone without members has no connection.
+    return CONNECTION_LABELS[connection] ?? 'No lights';
   }
   return offlineLastSeenAt === null
     ? 'Offline'
@@ -96,4 +106,27 @@ export const formatNextChange = (change, {isOn, uses24HourClock}) => {
   }
   const end = change.minutesUntil < MINUTES_PER_DAY ? time : dayAndTime;
   return `${isOn ? 'On until' : 'Schedule ends'} ${end}`;
+};
+
+/** Returns a short axis label for `hour`, 0-24. */
+export const formatHour = (hour, uses24HourClock) =>
+  uses24HourClock
+    ? String(hour).padStart(2, '0')
+    : `${hour % 12 || 12}${hour % 24 < 12 ? 'a' : 'p'}`;
+
+/** The text equivalent of the week timeline. */
+export const formatWeek = (entries, uses24HourClock) => {
+  const enabledEntries = sortBy(
+    entries.filter(entry => entry.enabled),
+    'startMinute',
+  );
+  return DAY_NAMES.map((dayName, dayIndex) => {
+    const periods = enabledEntries
+      .filter(entry => hasDay(entry.days, dayIndex))
+      .map(
+        entry =>
+          `${formatTimeRange(entry, uses24HourClock)} at ${entry.brightness}%`,
+      );
+    return `${dayName}: ${periods.join(', ') || 'nothing scheduled'}.`;
+  }).join(' ');
 };

@@ -98,6 +98,12 @@ export const getScheduleTargetId = (home, targetId) =>
 export const getAppliedEntries = (home, targetId) =>
   getOwnEntries(home, getScheduleTargetId(home, targetId));
 
+/** True if schedule mode would run an entry on some light of the target. */
+export const hasEnabledEntry = (home, targetId) =>
+  getTargetLights(home, targetId).some(light =>
+    getAppliedEntries(home, light.id).some(entry => entry.enabled),
+  );
+
 /** Combines the target's lights. `part` is that of `getPlanSyncState`. */
 export const getTargetSyncState = (home, targetId, part) =>
   combineSyncStates(

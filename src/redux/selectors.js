@@ -3,7 +3,11 @@ import {findProblems} from '../domain/attention';
 import {buildHome, getTarget, getTargetLights} from '../domain/home';
 import {getBluetoothAvailability} from '../domain/phone';
 import {isSceneActive} from '../domain/scenes';
-import {getAmbientReading, summarizeLights} from '../domain/summaries';
+import {
+  getAmbientReading,
+  isOffline,
+  summarizeLights,
+} from '../domain/summaries';
 import {getPlanSyncState} from '../domain/sync';
 
 export const getHome = weakMapMemoize(buildHome);
@@ -84,3 +88,21 @@ export const selectBluetoothAvailability = state =>
   getBluetoothAvailability(state.phone);
 
 export const selectUses24HourClock = state => state.phone.uses24HourClock;
+
+export const selectHasLights = state => selectLights(state).length > 0;
+
+export const selectZoneIds = createSelector([selectZones], zones =>
+  zones.map(zone => zone.id),
+);
+
+export const selectUngroupedLightIds = createSelector([selectLights], lights =>
+  lights.filter(light => light.zoneId === null).map(light => light.id),
+);
+
+/** Returns a new array on each call: compare it with `shallowEqual`. */
+export const selectTargetLightIds = (state, targetId) =>
+  selectTargetLights(state, targetId).map(light => light.id);
+
+/** Returns a new array on each call: compare it with `shallowEqual`. */
+export const selectOfflineLightIds = state =>
+  Object.keys(state.status).filter(id => isOffline(state.status[id]));

@@ -1,0 +1,45 @@
+import {Chip} from 'react-native-paper';
+import {TEXT_STYLES} from '../../assets/theme';
+import {useTheme} from '../../hooks/useTheme';
+import {Icon} from './Icon';
+
+export const ChoiceChip = ({
+  label,
+  accessibleName = label,
+  icon,
+  background = 'surfaceVariant',
+  isSelected = false,
+  isDisabled = false,
+  onPress,
+  onLongPress,
+  style,
+}) => {
+  const {colors, tw} = useTheme();
+  const enabledColor = isSelected ? 'onPrimary' : 'onSurface';
+  const renderIcon = () => (
+    <Icon name={icon} size={18} color={isSelected ? 'onPrimary' : 'primary'} />
+  );
+  return (
+    <Chip
+      accessibilityLabel={accessibleName}
+      icon={icon && renderIcon}
+      selected={isSelected}
+      showSelectedCheck={false}
+      disabled={isDisabled}
+      maxFontSizeMultiplier={1.6}
+      onPress={onPress}
+      onLongPress={onLongPress}
+      style={[
+        tw`rounded-xl border-0 bg-${isSelected ? 'primary' : background}`,
+        style,
+      ]}
+      textStyle={[
+        TEXT_STYLES.label,
+        tw`my-3.5 grow text-center`,
+        icon ? tw`ml-1.5 mr-3.5` : tw`ml-0 mr-0`,
+        {color: colors[isDisabled ? 'outline' : enabledColor]},
+      ]}>
+      {label}
+    </Chip>
+  );
+};

@@ -1,0 +1,75 @@
+import {useId} from 'react';
+import {useWindowDimensions, View} from 'react-native';
+import Svg, {
+  Circle,
+  Defs,
+  Ellipse,
+  Path,
+  RadialGradient,
+  Rect,
+  Stop,
+} from 'react-native-svg';
+import {useTheme} from '../../hooks/useTheme';
+import {Glow} from './Glow';
+
+const CANVAS_PROPS = {width: '100%', height: '100%', viewBox: '0 0 340 240'};
+const MAX_HEIGHT = 240;
+const WINDOW_HEIGHT_SHARE = 0.26;
+
+/** The pendant lamp. It hangs from the header, as a screen's first child. */
+export const Lamp = ({level, isOffline = false}) => {
+  const {colors, tw} = useTheme();
+  const gradientId = useId();
+  const {height: windowHeight} = useWindowDimensions();
+  const height = Math.min(MAX_HEIGHT, windowHeight * WINDOW_HEIGHT_SHARE);
+  return (
+    <View aria-hidden style={[tw`-mb-4 -mt-4`, {height}]}>
+      <Glow level={level}>
+        <Svg {...CANVAS_PROPS}>
+          <Defs>
+            <RadialGradient id={gradientId}>
+              <Stop offset={0} stopColor={colors.glow} stopOpacity={1} />
+              <Stop offset={0.45} stopColor={colors.glow} stopOpacity={0.45} />
+              <Stop offset={1} stopColor={colors.glow} stopOpacity={0} />
+            </RadialGradient>
+          </Defs>
+          <Ellipse
+            cx={170}
+            cy={142}
+            rx={168}
+            ry={98}
+            fill={`url(#${gradientId})`}
+          />
+        </Svg>
+      </Glow>
+      <View style={tw`absolute inset-0`}>
+        <Svg {...CANVAS_PROPS}>
+          <Rect
+            x={168.5}
+            width={3}
+            height={66}
+            fill={colors.onSurfaceVariant}
+          />
+          <Rect
+            x={160}
+            y={63}
+            width={20}
+            height={16}
+            rx={4}
+            fill={colors.onSurfaceVariant}
+          />
+          <Circle
+            cx={170}
+            cy={132}
+            r={19}
+            fill={level > 0 ? colors.bulb : colors.outlineVariant}
+          />
+          <Path
+            d="M108 131a62 56 0 0 1 124 0z"
+            fill={isOffline ? colors.outline : colors.primary}
+          />
+        </Svg>
+      </View>
+    </View>
+  );
+};
