@@ -47,7 +47,6 @@ const UNPOLLED_ROUTES = [
 
 const SCREEN_OPTIONS = {
   headerShown: false,
-  cardStyle: {flex: 1},
   // The iOS back swipe starts left of every slider.
   gestureResponseDistance: 24,
 };

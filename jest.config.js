@@ -18,6 +18,10 @@ module.exports = {
   testMatch: ['<rootDir>/__tests__/**/*-test.js'],
   testTimeout: 60000,
   resolver: 'react-native-worklets/jest/resolver.js',
+  // The entry that Metro uses. The CommonJS build's worklets capture all of
+  // react-native, which loads native modules that Jest lacks.
+  moduleNameMapper: {'^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src'},
+  setupFilesAfterEnv: ['<rootDir>/mocks/consoleGuard.js'],
   setupFiles: [
     'react-native-gesture-handler/jestSetup.js',
     '<rootDir>/mocks/jestSetup.js',

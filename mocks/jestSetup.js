@@ -1,3 +1,4 @@
+import mockNativeMethods from '@react-native/jest-preset/jest/MockNativeMethods';
 import {Platform} from 'react-native';
 
 jest.mock(
@@ -7,6 +8,11 @@ jest.mock(
 
 // Paper reads the version to decide which shadow styles it can animate.
 Platform.constants.reactNativeVersion.minor = 86;
+
+// Paper's menu opens only after it has measured itself and its anchor.
+mockNativeMethods.measureInWindow.mockImplementation(onMeasure =>
+  onMeasure(0, 0, 48, 48),
+);
 
 // A simulated light's address must never reach a real socket.
 global.fetch = url => {

@@ -1,6 +1,10 @@
 import {useState} from 'react';
 import {useWindowDimensions} from 'react-native';
-import {TimePickerModal} from 'react-native-paper-dates';
+import {
+  en,
+  registerTranslation,
+  TimePickerModal,
+} from 'react-native-paper-dates';
 import {useSelector} from 'react-redux';
 import {formatTime} from '../../domain/format';
 import {MINUTES_PER_DAY} from '../../domain/week';
@@ -9,6 +13,8 @@ import {selectUses24HourClock} from '../../redux/selectors';
 import {AppText} from '../common/AppText';
 import {Card} from '../common/Card';
 import {Touchable} from '../common/Touchable';
+
+registerTranslation('en', en);
 
 // The picker's clock face does not fit a narrower window.
 const MIN_CLOCK_WIDTH = 340;

@@ -1,6 +1,9 @@
 import {noticeRaised} from '../slices/noticeSlice';
 import {phoneChanged} from '../slices/phoneSlice';
 
+// Android rejects a permission call while the app has no activity.
+const resolveStatus = statusPromise => statusPromise.catch(() => 'denied');
+
 /** Reads what the owner can change in the phone's Settings app. */
 export const readPhoneSettings =
   () =>
@@ -11,7 +14,9 @@ export const readPhoneSettings =
         uses24HourClock: device.uses24HourClock(),
       }),
     );
-    const bluetoothPermission = await permissions.checkBluetooth();
+    const bluetoothPermission = await resolveStatus(
+      permissions.checkBluetooth(),
+    );
     dispatch(phoneChanged({bluetoothPermission}));
   };
 
@@ -19,7 +24,9 @@ export const requestBluetoothPermission =
   () =>
   async (dispatch, getState, {permissions}) => {
     if (getState().phone.bluetoothPermission !== 'granted') {
-      const bluetoothPermission = await permissions.requestBluetooth();
+      const bluetoothPermission = await resolveStatus(
+        permissions.requestBluetooth(),
+      );
       dispatch(phoneChanged({bluetoothPermission}));
     }
   };
@@ -28,7 +35,8 @@ export const requestBluetoothPermission =
 export const readPhoneSsid =
   () =>
   async (dispatch, getState, {network, permissions}) => {
-    const isPermitted = (await permissions.requestLocation()) === 'granted';
+    const isPermitted =
+      (await resolveStatus(permissions.requestLocation())) === 'granted';
     return {isPermitted, ssid: isPermitted ? await network.readSsid() : ''};
   };
 
