@@ -2,7 +2,7 @@
 // lampArtwork.mjs. The output is committed; run this after changing the artwork.
 import {readFileSync, writeFileSync} from 'node:fs';
 import {fileURLToPath} from 'node:url';
-import {chromium} from 'playwright-core';
+import {launchChromium} from '../e2e/support/chromium.mjs';
 import {createSvg, createVectorDrawable} from './lampArtwork.mjs';
 
 const DRAWABLE_DIRECTORY = 'android/app/src/main/res/drawable';
@@ -51,9 +51,7 @@ const images = [
   },
 ];
 
-const browser = await chromium.launch({
-  executablePath: process.env.CHROMIUM_PATH ?? '/usr/bin/chromium',
-});
+const browser = await launchChromium();
 try {
   const page = await browser.newPage();
   for (const image of images) {

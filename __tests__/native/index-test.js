@@ -23,7 +23,7 @@ jest.mock('react-native-ble-plx', () => ({
 jest.mock('react-native-haptic-feedback', () => ({trigger: jest.fn()}));
 jest.mock('realm', () => ({open: jest.fn()}));
 
-jest.mock('../../App', () => 'App', {virtual: true});
+jest.mock('../../App', () => 'App');
 jest.mock('../../src/transport/lightTransport', () => {
   const actual = jest.requireActual('../../src/transport/lightTransport');
   return {createLightTransport: jest.fn(actual.createLightTransport)};
