@@ -64,6 +64,7 @@ test('a second start without a stop leaks a listener', async () => {
 test('an attempt to reach an absent light delays a scan', async () => {
   const {simulator, manager} = await createBleLight();
   manager.connectToDevice(simulator.addDevice({isBleReachable: false}));
+  await jest.advanceTimersByTimeAsync(0);
   expect(await recordScan(manager, 1000)).toEqual([]);
 });
 

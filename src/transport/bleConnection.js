@@ -24,11 +24,18 @@ const REFUSAL_CODES = [
   CHARACTERISTIC_WRITE_FAILED,
   CHARACTERISTIC_NOT_FOUND,
 ];
+const ANDROID_GATT_ERROR = 133;
+
+// A failed link is also reported as a failed write, with the platform's code.
+const isRefusal = ({errorCode, androidErrorCode, iosErrorCode}) =>
+  REFUSAL_CODES.includes(errorCode) &&
+  androidErrorCode !== ANDROID_GATT_ERROR &&
+  typeof iosErrorCode !== 'number';
 
 /**
  * One connection to one light, opened at most once. `onStatus` receives each
- * parsed `status` notification. `onClose` is called once, with a promise that
- * resolves when the phone has released the connection.
+ * parsed `status` notification. `onClose` is called once, with {released,
+ * wasHealthy}; `released` resolves when the phone has released the connection.
  */
 export const createBleConnection = ({manager, deviceId, onStatus, onClose}) => {
   const subscriptions = [];
@@ -70,10 +77,13 @@ export const createBleConnection = ({manager, deviceId, onStatus, onClose}) => {
     });
 
   const handleNotification = (error, characteristic) => {
+    // An error ends the monitor, so no join result could arrive afterwards.
+    if (error) {
+      closeAfterFailure();
+      return;
+    }
     const status =
-      !error &&
-      characteristic.value &&
-      parseStatusNotification(characteristic.value);
+      characteristic.value && parseStatusNotification(characteristic.value);
     if (status) {
       onStatus(status);
     }
@@ -135,14 +145,14 @@ export const createBleConnection = ({manager, deviceId, onStatus, onClose}) => {
         ),
         {milliseconds: WRITE_TIMEOUT_MS},
       );
-    } catch ({errorCode}) {
-      const isRefused = REFUSAL_CODES.includes(errorCode);
+    } catch (error) {
+      const isRefused = isRefusal(error);
       if (!isRefused) {
         closeAfterFailure();
       }
       throw new TransportError(
         isRefused ? 'refused' : 'unreachable',
-        `Writing to deviceId=${deviceId} failed with errorCode=${errorCode}`,
+        `Writing to deviceId=${deviceId} failed with errorCode=${error.errorCode}`,
       );
     }
   };

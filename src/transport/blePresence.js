@@ -1,4 +1,5 @@
 import {waitForEvent} from './events';
+import {isRecent} from './timestamps';
 
 // Lights advertise several times a second. A longer lifetime would delay
 // "offline" beyond 12 s.
@@ -46,7 +47,7 @@ export const createBlePresence = ({adapter, scanner, pool}) => {
   const isInRange = deviceId =>
     adapter.isReady() &&
     (pool.hasConnection(deviceId) ||
-      Date.now() - seenTimestamps.get(deviceId) < ADVERTISEMENT_LIFETIME_MS);
+      isRecent(seenTimestamps.get(deviceId), ADVERTISEMENT_LIFETIME_MS));
 
   /** Resolves true once `deviceId` is in range, or false after `timeoutMs`. */
   const waitUntilInRange = async (deviceId, {timeoutMs, signal}) => {

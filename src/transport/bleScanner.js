@@ -1,6 +1,7 @@
 import noop from 'lodash/noop';
 import {addListener, emitEvent} from './events';
 import {LIGHT_SERVICE_UUID} from './gatt';
+import {isRecent} from './timestamps';
 
 // scanMode 2 is Android's low-latency mode; iOS needs allowDuplicates.
 const SCAN_OPTIONS = {allowDuplicates: true, scanMode: 2};
@@ -15,14 +16,29 @@ const ERROR_RETRY_DELAY_MS = 5000;
  * The one owner of the Bluetooth scan, which runs while it has a subscriber and
  * the adapter is on. Subscribers receive {type: 'start'}, {type: 'error',
  * errorCode} and {type: 'advertisement', deviceId, name, rssi}.
+ *
+ * A scan that Android would not start again keeps running without a subscriber
+ * until it would, so that the next subscriber does not wait for the limit.
  */
 export const createBleScanner = adapter => {
   const listeners = new Set();
   let startTimestamps = [];
   let isScanning = false;
   let startTimer = null;
+  let stopTimer = null;
+
+  /** Returns 0, or the time until Android accepts another start. */
+  const getStartDelayMs = () => {
+    startTimestamps = startTimestamps.filter(timestampMs =>
+      isRecent(timestampMs, START_WINDOW_MS),
+    );
+    return startTimestamps.length < MAX_START_COUNT
+      ? 0
+      : startTimestamps[0] + START_WINDOW_MS - Date.now();
+  };
 
   const stopScan = () => {
+    clearTimeout(stopTimer);
     clearTimeout(startTimer);
     startTimer = null;
     if (isScanning) {
@@ -32,8 +48,10 @@ export const createBleScanner = adapter => {
   };
 
   const scheduleStart = delayMs => {
-    clearTimeout(startTimer);
-    startTimer = setTimeout(startScan, delayMs);
+    startTimer = setTimeout(() => {
+      stopScan();
+      updateScan();
+    }, delayMs);
   };
 
   const handleError = error => {
@@ -49,6 +67,11 @@ export const createBleScanner = adapter => {
       handleError(error);
       return;
     }
+    if (listeners.size === 0) {
+      // `stopTimer` does not fire while an Android app is in the background.
+      updateScan();
+      return;
+    }
     emitEvent(listeners, {
       type: 'advertisement',
       deviceId: device.id,
@@ -58,16 +81,12 @@ export const createBleScanner = adapter => {
   };
 
   const startScan = () => {
-    stopScan();
-    const nowMs = Date.now();
-    startTimestamps = startTimestamps.filter(
-      timestampMs => Math.abs(nowMs - timestampMs) < START_WINDOW_MS,
-    );
-    if (startTimestamps.length >= MAX_START_COUNT) {
-      scheduleStart(startTimestamps[0] + START_WINDOW_MS - nowMs);
+    const delayMs = getStartDelayMs();
+    if (delayMs > 0) {
+      scheduleStart(delayMs);
       return;
     }
-    startTimestamps.push(nowMs);
+    startTimestamps.push(Date.now());
     isScanning = true;
     scheduleStart(RESTART_INTERVAL_MS);
     adapter
@@ -77,9 +96,21 @@ export const createBleScanner = adapter => {
     emitEvent(listeners, {type: 'start'});
   };
 
-  const updateScan = () => {
-    if (listeners.size === 0 || !adapter.isReady()) {
+  const stopWhenRestartable = () => {
+    const delayMs = isScanning ? getStartDelayMs() : 0;
+    if (delayMs > 0) {
+      stopTimer = setTimeout(stopScan, delayMs);
+    } else {
       stopScan();
+    }
+  };
+
+  const updateScan = () => {
+    clearTimeout(stopTimer);
+    if (!adapter.isReady()) {
+      stopScan();
+    } else if (listeners.size === 0) {
+      stopWhenRestartable();
     } else if (startTimer === null) {
       startScan();
     }
@@ -94,7 +125,14 @@ export const createBleScanner = adapter => {
     };
   };
 
+  /** Stops a scan that has no subscriber, regardless of the start limit. */
+  const stopIdleScan = () => {
+    if (listeners.size === 0) {
+      stopScan();
+    }
+  };
+
   adapter.subscribeToReadiness(updateScan);
 
-  return {subscribeToScan, isScanning: () => isScanning};
+  return {subscribeToScan, stopIdleScan, isScanning: () => isScanning};
 };

@@ -8,6 +8,10 @@ const SCAN_DURATION_MS = 15000;
  */
 export const scanDevices = ({scanner, presence}, {onDevice, signal}) =>
   new Promise((resolve, reject) => {
+    if (signal.aborted) {
+      resolve();
+      return;
+    }
     let timer = null;
 
     const startTimer = () => {

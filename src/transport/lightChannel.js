@@ -10,7 +10,8 @@ const POLL_DEFERRAL_MS = 100;
 
 /**
  * Transport selection for one light: Wi-Fi if it answers, otherwise Bluetooth
- * if the light is in range. Writes arrive in order across both transports.
+ * if the light is in range. One write runs at a time across both transports, and
+ * a state goes ahead of waiting settings.
  */
 export const createLightChannel = ({light, wifi, ble, signal}) => {
   const {deviceId} = light;
@@ -22,7 +23,10 @@ export const createLightChannel = ({light, wifi, ble, signal}) => {
 
   const setWifiFailing = value => {
     isWifiFailing = value;
-    presence.setTracked(deviceId, value && !signal.aborted);
+    // After a release, the light's tracking belongs to its next channel.
+    if (!signal.aborted) {
+      presence.setTracked(deviceId, value);
+    }
   };
 
   const runOverWifi = async sendRequest => {
@@ -56,11 +60,13 @@ export const createLightChannel = ({light, wifi, ble, signal}) => {
     );
   };
 
-  const deliverMessage = async message => {
+  /** Calls `getMessage` as late as possible, so that it can be the newest. */
+  const deliverMessage = async getMessage => {
     // The poll in flight holds the HTTP slot, and tells whether Wi-Fi answers.
     if (activeRead && !isWifiFailing) {
       await activeRead.catch(noop);
     }
+    const message = getMessage();
     const [writePreferred, writeFallback] = isWifiFailing
       ? [writeOverBluetooth, writeOverWifi]
       : [writeOverWifi, writeOverBluetooth];
@@ -74,7 +80,14 @@ export const createLightChannel = ({light, wifi, ble, signal}) => {
     }
   };
 
-  const writeMessage = message => writeQueue.add(() => deliverMessage(message));
+  const writeMessage = message =>
+    writeQueue.add(() => deliverMessage(() => message));
+
+  const takeWaitingMessage = () => {
+    const {state} = waitingCommand;
+    waitingCommand = null;
+    return createStateMessage(state);
+  };
 
   /**
    * Resolves with {isSuperseded}. At most one state waits behind the write in
@@ -86,10 +99,7 @@ export const createLightChannel = ({light, wifi, ble, signal}) => {
     if (!waitingCommand) {
       waitingCommand = command;
       command.delivery = writeQueue.add(
-        () => {
-          waitingCommand = null;
-          return deliverMessage(createStateMessage(command.state));
-        },
+        () => deliverMessage(takeWaitingMessage),
         {priority: 1},
       );
     }
@@ -109,7 +119,7 @@ export const createLightChannel = ({light, wifi, ble, signal}) => {
     try {
       return {connection: 'wifi', state: await activeRead};
     } catch (error) {
-      if (!isOnBluetooth()) {
+      if (signal.aborted || !isOnBluetooth()) {
         throw error;
       }
       return {connection: 'ble', state: null};

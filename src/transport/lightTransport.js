@@ -23,7 +23,7 @@ const FORGET_MESSAGES = [
 
 /**
  * The app's only way to a light. A `light` argument is {deviceId, ipAddress},
- * with an optional last known `connection`. Every promise rejects with a TransportError.
+ * with an optional last known `connection`. Every rejection is a TransportError.
  */
 export const createLightTransport = ({createBleManager, fetch}) => {
   const adapter = createBleAdapter(createBleManager);
@@ -109,7 +109,10 @@ export const createLightTransport = ({createBleManager, fetch}) => {
 
     releaseLight,
 
-    releaseAllLights: () => [...devices.values()].forEach(releaseLight),
+    releaseAllLights: () => {
+      [...devices.values()].forEach(releaseLight);
+      scanner.stopIdleScan();
+    },
 
     /** Call on every network event: addresses are verified again after it. */
     setLocalNetwork: isLocal => {

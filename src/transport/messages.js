@@ -50,8 +50,13 @@ const StateReply = type({
   fw: optional(nullable(size(string(), 0, MAX_FIRMWARE_LENGTH))),
 });
 
+const StatusNotification = type({state: string()});
+
 // Invalid JSON yields an Error object, which matches no message.
 const parseJson = text => attempt(JSON.parse, text);
+
+// Superstruct throws while it describes a value such as {"toString": {}}.
+const matchesStruct = (value, struct) => attempt(is, value, struct) === true;
 
 export const isPrivateAddress = value =>
   typeof value === 'string' &&
@@ -61,7 +66,7 @@ export const isPrivateAddress = value =>
 /** Returns the state in the body of `GET /state`, or null if it is invalid. */
 export const parseStateReply = text => {
   const reply = parseJson(text);
-  if (!is(reply, StateReply)) {
+  if (!matchesStruct(reply, StateReply)) {
     return null;
   }
   return {
@@ -79,7 +84,7 @@ export const parseStateReply = text => {
  */
 export const parseStatusNotification = base64 => {
   const status = parseJson(Buffer.from(base64, 'base64').toString());
-  if (!is(status, type({state: string()}))) {
+  if (!matchesStruct(status, StatusNotification)) {
     return {errorReason: 'invalid_reply'};
   }
   if (status.state === 'joined') {

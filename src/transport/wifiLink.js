@@ -2,6 +2,7 @@ import PQueue from 'p-queue';
 import {createUnreachableError} from './errors';
 import {sendHttpRequest} from './httpClient';
 import {GET_STATE_MESSAGE, parseStateReply} from './messages';
+import {isRecent} from './timestamps';
 
 // Two poll intervals, so that a polled light needs no extra request.
 const VERIFICATION_LIFETIME_MS = 10000;
@@ -27,7 +28,7 @@ export const createWifiLink = ({
     verification !== null &&
     verification.ipAddress === getAddress() &&
     verification.networkRevision === getNetworkRevision() &&
-    Date.now() - verification.timestampMs < VERIFICATION_LIFETIME_MS;
+    isRecent(verification.timestampMs, VERIFICATION_LIFETIME_MS);
 
   const sendRequest = async (message, parseReply = text => text) => {
     const ipAddress = getAddress();
@@ -62,7 +63,8 @@ export const createWifiLink = ({
 
   const writeMessage = message =>
     requestQueue.add(async () => {
-      if (!isVerified()) {
+      // The network can change again while the verification is in flight.
+      while (!isVerified()) {
         await requestState();
       }
       await sendRequest(message);

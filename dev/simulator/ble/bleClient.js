@@ -100,6 +100,9 @@ export const createBleClient = ({lights, phone, onScanStart, onConnect}) => {
     stopDeviceScan: async () => scanner.stopScan(),
 
     connectToDevice: async (deviceId, options) => {
+      // The library first awaits `isDeviceConnected`. A cancellation during that
+      // call finds no attempt to cancel.
+      await Promise.resolve();
       const errorCode = getAdapterErrorCode();
       if (errorCode !== null) {
         throw createBleError(errorCode);
