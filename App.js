@@ -6,6 +6,7 @@ import {useReducedMotion} from 'react-native-reanimated';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider, useDispatch} from 'react-redux';
 import {ErrorScreen} from './src/components/common/ErrorScreen';
+import {ModalBackground} from './src/components/common/ModalBackground';
 import {ScreenBoundary} from './src/components/common/ScreenBoundary';
 import {ThemeProvider} from './src/components/common/ThemeProvider';
 import {ToastHost} from './src/components/common/ToastHost';
@@ -116,7 +117,9 @@ const App = ({services}) => {
             {store && (
               <Provider store={store}>
                 <ErrorBoundary fallbackRender={renderAppFallback}>
-                  <Navigator />
+                  <ModalBackground>
+                    <Navigator />
+                  </ModalBackground>
                 </ErrorBoundary>
                 <ToastHost />
               </Provider>

@@ -12,11 +12,14 @@ export const LIGHT_PALETTE = {
   outline: '#8C7D74',
   outlineVariant: '#E4DAD1',
   track: '#261C181A',
+  switchTrack: '#CDBFB4',
+  ripple: '#B83F2238',
   thumb: '#FFFFFF',
   brightnessFill: '#F5A623',
   onBrightnessFill: '#3A2404',
   bulb: '#FFF3D1',
   glow: '#FFC15E',
+  halo: '#F5A623CC',
   activeGradientStart: '#FFE2A6',
   activeGradientEnd: '#FFF6E3',
   statusWifi: '#1F7A4D',
@@ -45,11 +48,14 @@ export const DARK_PALETTE = {
   outline: '#97887E',
   outlineVariant: '#3D322C',
   track: '#F7EFE91A',
+  switchTrack: '#594B43',
+  ripple: '#FF947038',
   thumb: '#FFFFFF',
   brightnessFill: '#FFC15E',
   onBrightnessFill: '#3A2404',
   bulb: '#FFF3D1',
   glow: '#FFC15E',
+  halo: '#FFC15EB3',
   activeGradientStart: '#5E4016',
   activeGradientEnd: '#30251A',
   statusWifi: '#6BD39B',
@@ -66,7 +72,7 @@ export const DARK_PALETTE = {
 
 // The sky on the ambient reading, top to bottom. The same in both themes.
 export const DUSK_PALETTE = {
-  gradient: ['#2B2A55', '#7A3F4D', '#B85F33'],
+  gradient: ['#2B2A55', '#7A3F4D', '#B45C31'],
   icon: '#FFD9A0',
   text: '#FFFFFF',
 };

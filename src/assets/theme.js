@@ -23,9 +23,15 @@ export const TEXT_STYLES = {
   caption: {fontFamily: FONTS.regular, fontSize: 13, lineHeight: 18},
   strongCaption: {fontFamily: FONTS.semibold, fontSize: 13, lineHeight: 18},
   small: {fontFamily: FONTS.medium, fontSize: 12},
+  strongSmall: {fontFamily: FONTS.bold, fontSize: 12},
 };
 
+// For text in a bar that neither scrolls nor wraps well.
+export const BAR_FONT_SCALE_LIMIT = 1.4;
+
 export const TRANSITION = {duration: 200};
+
+export const SHADOW_STYLE = {boxShadow: '0 1px 2px rgba(38, 28, 24, 0.1)'};
 
 // Every Material role gets a palette color, so that no default purple remains.
 const createPaperTheme = (baseTheme, colors) => ({

@@ -21,7 +21,6 @@ import {refreshLights} from '../redux/thunks/reports';
 const DETAIL_ROUTES = {light: 'lightDetail', zone: 'zoneDetail'};
 const INITIAL_ROW_COUNT = 9;
 
-// The first section carries the button that creates a zone.
 const buildRows = (zoneIds, lightIds) =>
   [
     {title: 'Zones', targetType: 'zone', ids: zoneIds},
@@ -44,7 +43,8 @@ export const Home = ({navigation}) => {
   const zoneIds = useSelector(selectZoneIds, shallowEqual);
   const lightIds = useSelector(selectUngroupedLightIds, shallowEqual);
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const rows = buildRows(zoneIds, lightIds);
+  // The first title carries a button, which a list cell's bounds would cut.
+  const [firstTitleRow, ...rows] = buildRows(zoneIds, lightIds);
 
   const openScan = () => navigation.navigate('scan');
 
@@ -60,21 +60,9 @@ export const Home = ({navigation}) => {
     setIsRefreshing(false);
   };
 
-  const renderRow = ({item, index}) =>
+  const renderRow = ({item}) =>
     item.title ? (
-      <SectionTitle
-        title={item.title}
-        action={
-          index === 0 && (
-            <AppButton
-              variant="text"
-              icon="plus"
-              label="New zone"
-              onPress={() => navigation.navigate('zoneEdit')}
-            />
-          )
-        }
-      />
+      <SectionTitle title={item.title} />
     ) : (
       <TargetCard
         targetType={item.targetType}
@@ -125,13 +113,26 @@ export const Home = ({navigation}) => {
         <QuickActions />
       ) : (
         <>
-          <Lamp level={80} />
+          <Lamp level={80} isLarge />
           <StateMessage
             title="No lights yet"
             message="Plug in a light and add it in three short steps. No account needed."
             action={{label: 'Add light', icon: 'plus', onPress: openScan}}
           />
         </>
+      )}
+      {firstTitleRow && (
+        <SectionTitle
+          title={firstTitleRow.title}
+          action={
+            <AppButton
+              variant="text"
+              icon="plus"
+              label="New zone"
+              onPress={() => navigation.navigate('zoneEdit')}
+            />
+          }
+        />
       )}
     </Screen>
   );

@@ -60,7 +60,7 @@ export const Schedules = ({navigation, route}) => {
 
   return (
     <>
-      <View aria-hidden={isSheetOpen} style={tw`flex-1`}>
+      <View aria-hidden={isSheetOpen} collapsable={false} style={tw`flex-1`}>
         <Screen
           title="Schedules"
           subtitle={`${getTarget(home, targetId).name} · ${entries.length} of ${MAX_ENTRY_COUNT}`}

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {AccessibilityInfo, Keyboard} from 'react-native';
+import {Keyboard} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {AppButton} from '../components/common/AppButton';
 import {Banner} from '../components/common/Banner';
@@ -68,9 +68,7 @@ export const WifiSetup = ({navigation, route: {params}}) => {
       return;
     }
     if (errorReason) {
-      const description = describeProvisioningFailure(errorReason);
-      AccessibilityInfo.announceForAccessibility(description.title);
-      setFailure(description);
+      setFailure(describeProvisioningFailure(errorReason));
       setIsSending(false);
     } else {
       guard.leaveScreen(() => finishSetup(ipAddress));

@@ -1,9 +1,10 @@
+import clamp from 'lodash/clamp';
 import {Text} from 'react-native';
 import {TEXT_STYLES} from '../../assets/theme';
 import {useTheme} from '../../hooks/useTheme';
 
 // Large type is already legible, and would not fit at twice its size.
-const LARGE_FONT_SIZE = 21;
+const MAX_SCALED_FONT_SIZE = 38;
 
 /** `variant` is a key of TEXT_STYLES and `color` a key of the palette. */
 export const AppText = ({
@@ -16,7 +17,11 @@ export const AppText = ({
   const textStyle = TEXT_STYLES[variant];
   return (
     <Text
-      maxFontSizeMultiplier={textStyle.fontSize >= LARGE_FONT_SIZE ? 1.4 : 2}
+      maxFontSizeMultiplier={clamp(
+        MAX_SCALED_FONT_SIZE / textStyle.fontSize,
+        1.4,
+        2,
+      )}
       style={[textStyle, {color: colors[color]}, style]}
       {...props}
     />

@@ -1,7 +1,6 @@
 import {View} from 'react-native';
+import {SHADOW_STYLE} from '../../assets/theme';
 import {useTheme} from '../../hooks/useTheme';
-
-const SHADOW_STYLE = {boxShadow: '0 1px 2px rgba(38, 28, 24, 0.1)'};
 
 /** An inactive card is an outline on the background. */
 export const Card = ({isInactive = false, style, ...props}) => {

@@ -4,6 +4,7 @@ import {Dialog, Portal} from 'react-native-paper';
 import {useTheme} from '../../hooks/useTheme';
 import {AppButton} from './AppButton';
 import {AppText} from './AppText';
+import {useModalLayer} from './useModalLayer';
 
 export const ConfirmationDialog = ({
   isVisible,
@@ -17,6 +18,7 @@ export const ConfirmationDialog = ({
   onCancel,
 }) => {
   const {tw} = useTheme();
+  useModalLayer(isVisible);
 
   useEffect(() => {
     if (isVisible) {

@@ -1,24 +1,22 @@
-import {useEffect} from 'react';
-import {AccessibilityInfo} from 'react-native';
 import {useTheme} from '../../hooks/useTheme';
+import {ScrollTarget} from './ScrollTarget';
 import {StatusText} from './StatusText';
+import {useAnnouncement} from './useAnnouncement';
 
-/** Shows and announces `message`, if there is one. */
+/** Shows, announces and scrolls to `message`, if there is one. */
 export const FieldError = ({message}) => {
   const {tw} = useTheme();
-  useEffect(() => {
-    if (message) {
-      AccessibilityInfo.announceForAccessibility(message);
-    }
-  }, [message]);
+  useAnnouncement(message);
 
   return message ? (
-    <StatusText
-      role="alert"
-      icon="alert-circle"
-      color="error"
-      text={message}
-      style={tw`px-1`}
-    />
+    <ScrollTarget>
+      <StatusText
+        role="alert"
+        icon="alert-circle"
+        color="error"
+        text={message}
+        style={tw`px-1`}
+      />
+    </ScrollTarget>
   ) : null;
 };

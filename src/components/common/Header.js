@@ -1,5 +1,6 @@
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {BAR_FONT_SCALE_LIMIT} from '../../assets/theme';
 import {useTheme} from '../../hooks/useTheme';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
@@ -26,13 +27,18 @@ export const Header = ({title, subtitle, actions, onBack}) => {
         <View style={tw.style('flex-1', onBack && 'pl-1')}>
           <AppText
             role="heading"
+            maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT}
             variant={onBack ? 'header' : 'title'}
             color="onHeader"
             numberOfLines={2}>
             {title}
           </AppText>
           {typeof subtitle === 'string' ? (
-            <AppText variant="strongCaption" color="onHeader" numberOfLines={2}>
+            <AppText
+              variant="strongCaption"
+              color="onHeader"
+              maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT}
+              numberOfLines={2}>
               {subtitle}
             </AppText>
           ) : (

@@ -7,17 +7,16 @@ export const RoundIcon = ({
   size = 44,
   color = 'primary',
   background = 'primaryContainer',
+  hasHalo = false,
 }) => {
-  const {tw} = useTheme();
+  const {colors, tw} = useTheme();
   return (
     <View
-      style={tw.style(
-        `items-center justify-center rounded-full bg-${background}`,
-        {
-          width: size,
-          height: size,
-        },
-      )}>
+      style={[
+        tw`items-center justify-center rounded-full bg-${background}`,
+        {width: size, height: size},
+        hasHalo && {boxShadow: `0 0 14px ${colors.halo}`},
+      ]}>
       <Icon name={name} size={size / 2} color={color} />
     </View>
   );

@@ -4,6 +4,7 @@ import {FlatList, KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useTheme} from '../../hooks/useTheme';
 import {Header} from './Header';
+import {ScrollAreaContext, useScrollArea} from './useScrollArea';
 
 const PADDING = 16;
 
@@ -26,33 +27,49 @@ export const Screen = ({
   // Absent on the screens that show before the navigator mounts.
   const navigation = useContext(NavigationContext);
   const bottomStyle = {paddingBottom: insets.bottom + PADDING};
-  const scrollProps = {
+  const {scrollArea, scrollProps, isOverflowing} = useScrollArea();
+  const contentProps = {
+    ...scrollProps,
     keyboardShouldPersistTaps: 'handled',
     contentContainerStyle: [tw`grow gap-3 p-4`, !footer && bottomStyle],
   };
   const goBack = () => navigation.isFocused() && navigation.goBack();
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={tw`flex-1 bg-background`}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the bottom inset, which the content already pads.
+      keyboardVerticalOffset={-insets.bottom}
+      style={tw`flex-1 bg-background`}>
       <Header
         title={title}
         subtitle={subtitle}
         actions={actions}
         onBack={isRoot ? undefined : goBack}
       />
-      {list ? (
-        <FlatList
-          {...scrollProps}
-          ListHeaderComponent={
-            children ? <View style={tw`gap-3`}>{children}</View> : null
-          }
-          {...list}
-        />
-      ) : (
-        <ScrollView {...scrollProps}>{children}</ScrollView>
-      )}
+      <ScrollAreaContext value={scrollArea}>
+        {list ? (
+          <FlatList
+            {...contentProps}
+            // The header spans the gap below it, which a SectionTitle's button uses.
+            ListHeaderComponentStyle={tw`-mb-3`}
+            ListHeaderComponent={
+              children ? <View style={tw`gap-3 pb-3`}>{children}</View> : null
+            }
+            {...list}
+          />
+        ) : (
+          <ScrollView {...contentProps}>{children}</ScrollView>
+        )}
+      </ScrollAreaContext>
       {footer ? (
-        <View style={[tw`gap-2 px-4 pt-2`, bottomStyle]}>{footer}</View>
+        <View
+          style={[
+            tw`gap-2 border-t px-4 pt-3 border-${isOverflowing ? 'outlineVariant' : 'background'}`,
+            bottomStyle,
+          ]}>
+          {footer}
+        </View>
       ) : null}
     </KeyboardAvoidingView>
   );

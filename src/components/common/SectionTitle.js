@@ -2,15 +2,19 @@ import {View} from 'react-native';
 import {useTheme} from '../../hooks/useTheme';
 import {AppText} from './AppText';
 
+/** With the button `action`, the row extends over the gaps around it. */
 export const SectionTitle = ({title, action}) => {
   const {tw} = useTheme();
   return (
     <View
-      style={tw`-mb-1 flex-row flex-wrap items-center justify-between pl-1`}>
+      style={tw.style(
+        'flex-row flex-wrap items-center justify-between pl-1',
+        action ? '-my-3' : '-mb-1',
+      )}>
       <AppText role="heading" variant="label" color="onSurfaceVariant">
         {title}
       </AppText>
-      {action && <View style={tw`-my-3 -mr-2`}>{action}</View>}
+      {action}
     </View>
   );
 };

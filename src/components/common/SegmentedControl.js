@@ -1,4 +1,5 @@
 import {View} from 'react-native';
+import {BAR_FONT_SCALE_LIMIT} from '../../assets/theme';
 import {useTheme} from '../../hooks/useTheme';
 import {AppText} from './AppText';
 import {Touchable} from './Touchable';
@@ -32,11 +33,12 @@ export const SegmentedControl = ({
             style={tw`min-h-12 min-w-[33%] grow p-1`}>
             <View
               style={tw.style(
-                'grow items-center justify-center rounded-xl px-2 py-1',
+                'grow items-center justify-center rounded-xl p-1',
                 isChecked && 'bg-surface',
               )}>
               <AppText
                 variant="label"
+                maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT}
                 color={isChecked ? 'primary' : 'onSurfaceVariant'}>
                 {optionLabel}
               </AppText>

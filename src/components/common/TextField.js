@@ -4,6 +4,7 @@ import {TextInput} from 'react-native-paper';
 import {useTheme} from '../../hooks/useTheme';
 import {FieldError} from './FieldError';
 import {Hint} from './Hint';
+import {ScrollTarget} from './ScrollTarget';
 
 /** `control` is a button inside the field. Other props go to the input. */
 export const TextField = ({label, error, hint, control, ...inputProps}) => {
@@ -11,7 +12,7 @@ export const TextField = ({label, error, hint, control, ...inputProps}) => {
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? 'primary' : 'outlineVariant';
   return (
-    <View style={tw`gap-1.5`}>
+    <ScrollTarget isActive={isFocused} style={tw`gap-1.5`}>
       <View
         style={tw.style(
           'flex-row items-center overflow-hidden rounded-xl border bg-surface',
@@ -24,13 +25,13 @@ export const TextField = ({label, error, hint, control, ...inputProps}) => {
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           underlineStyle={tw`hidden`}
-          style={tw`flex-1 bg-surface`}
+          style={tw`min-w-0 flex-1 bg-surface`}
           {...inputProps}
         />
         {control}
       </View>
       <FieldError message={error} />
       {hint && !error ? <Hint>{hint}</Hint> : null}
-    </View>
+    </ScrollTarget>
   );
 };

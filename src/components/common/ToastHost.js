@@ -1,4 +1,5 @@
 import {useEffect} from 'react';
+import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import {useSelector} from 'react-redux';
@@ -6,7 +7,9 @@ import {showToast} from './showToast';
 import {ToastMessage} from './ToastMessage';
 
 // Clears a screen's footer button.
-const BOTTOM_OFFSET = 80;
+const BOTTOM_OFFSET = 88;
+
+const NO_ANIMATION = {type: 'timing', duration: 0};
 
 const TOAST_CONFIG = {
   message: ({isVisible, text1, props, hide}) =>
@@ -18,6 +21,7 @@ const TOAST_CONFIG = {
 /** Shows the toasts of `showToast`, and the notices that thunks raise. */
 export const ToastHost = () => {
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
   const notice = useSelector(state => state.notice);
 
   useEffect(() => {
@@ -31,6 +35,7 @@ export const ToastHost = () => {
       config={TOAST_CONFIG}
       type="message"
       position="bottom"
+      animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
       bottomOffset={insets.bottom + BOTTOM_OFFSET}
     />
   );

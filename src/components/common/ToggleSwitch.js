@@ -3,9 +3,13 @@ import {Switch} from 'react-native-paper';
 import {useTheme} from '../../hooks/useTheme';
 
 export const ToggleSwitch = ({label, isOn, isDisabled = false, onChange}) => {
-  const {tw} = useTheme();
+  const {colors, tw} = useTheme();
   return (
-    <View style={tw`h-12 min-w-16 items-center justify-center`}>
+    <View
+      style={tw.style(
+        'h-12 min-w-16 items-center justify-center',
+        isDisabled && 'opacity-50',
+      )}>
       {/* The platform's switch is smaller than a touch target. */}
       <Pressable
         accessible={false}
@@ -14,10 +18,14 @@ export const ToggleSwitch = ({label, isOn, isDisabled = false, onChange}) => {
         style={tw`absolute inset-0`}
       />
       <Switch
-        aria-label={label}
+        // The native switch ignores `aria-label`.
+        accessibilityLabel={label}
         value={isOn}
         disabled={isDisabled}
         onValueChange={onChange}
+        thumbColor={colors.thumb}
+        trackColor={{true: colors.primary, false: colors.switchTrack}}
+        ios_backgroundColor={colors.switchTrack}
         style={tw`self-center`}
       />
     </View>

@@ -28,8 +28,8 @@ export const AmbientCard = ({targetId}) => {
         backgroundColor: DUSK_PALETTE.gradient[1],
       })}>
       <Gradient colors={DUSK_PALETTE.gradient} isVertical />
-      <View style={tw`min-h-44 items-center justify-center p-5`}>
-        <Icon name="weather-sunset" size={44} color={DUSK_PALETTE.icon} />
+      <View style={tw`min-h-46 items-center justify-center p-5`}>
+        <Icon name="weather-sunset" size={48} color={DUSK_PALETTE.icon} />
         <AppText variant={hasReading ? 'value' : 'heading'} style={TEXT_STYLE}>
           {hasReading ? reading : 'No reading'}
         </AppText>

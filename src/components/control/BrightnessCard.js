@@ -26,9 +26,9 @@ export const BrightnessCard = ({
           <BrightnessSlider
             value={level}
             isDisabled={isDisabled}
-            onDragStart={drag.startDrag}
-            onChange={drag.changeValue}
-            onDragEnd={drag.endDrag}
+            onSlidingStart={drag.startDrag}
+            onValueChange={drag.changeValue}
+            onSlidingComplete={drag.endDrag}
           />
         </View>
         <Icon name="brightness-7" size={22} />

@@ -1,4 +1,4 @@
-import {View} from 'react-native';
+import {AccessibilityInfo, View} from 'react-native';
 import {
   MAX_DURATION_HOURS,
   MIN_DURATION_HOURS,
@@ -11,6 +11,10 @@ import {IconButton} from '../common/IconButton';
 export const DurationStepper = ({hours, onChange}) => {
   const {tw} = useTheme();
   const buttonColors = {color: 'primary', background: 'primaryContainer'};
+  const changeHours = value => {
+    onChange(value);
+    AccessibilityInfo.announceForAccessibility(formatCount(value, 'hour'));
+  };
   return (
     <View style={tw`flex-row items-center justify-between p-4`}>
       <IconButton
@@ -18,17 +22,15 @@ export const DurationStepper = ({hours, onChange}) => {
         icon="minus"
         label="One hour less"
         isDisabled={hours <= MIN_DURATION_HOURS}
-        onPress={() => onChange(hours - 1)}
+        onPress={() => changeHours(hours - 1)}
       />
-      <AppText variant="heading" aria-live="polite">
-        {formatCount(hours, 'hour')}
-      </AppText>
+      <AppText variant="heading">{formatCount(hours, 'hour')}</AppText>
       <IconButton
         {...buttonColors}
         icon="plus"
         label="One hour more"
         isDisabled={hours >= MAX_DURATION_HOURS}
-        onPress={() => onChange(hours + 1)}
+        onPress={() => changeHours(hours + 1)}
       />
     </View>
   );

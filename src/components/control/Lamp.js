@@ -12,20 +12,32 @@ import Svg, {
 import {useTheme} from '../../hooks/useTheme';
 import {Glow} from './Glow';
 
-const CANVAS_PROPS = {width: '100%', height: '100%', viewBox: '0 0 340 240'};
-const MAX_HEIGHT = 240;
-const WINDOW_HEIGHT_SHARE = 0.26;
+// The cord starts at the top of the tallest viewBox.
+const CORD_TOP = -70;
+const SIZES = {
+  regular: {viewBox: '0 0 340 240', maxHeight: 240, windowShare: 0.26},
+  large: {viewBox: `0 ${CORD_TOP} 340 310`, maxHeight: 360, windowShare: 0.42},
+};
 
 /** The pendant lamp. It hangs from the header, as a screen's first child. */
-export const Lamp = ({level, isOffline = false}) => {
+export const Lamp = ({level, isOffline = false, isLarge = false}) => {
   const {colors, tw} = useTheme();
   const gradientId = useId();
   const {height: windowHeight} = useWindowDimensions();
-  const height = Math.min(MAX_HEIGHT, windowHeight * WINDOW_HEIGHT_SHARE);
+  const {viewBox, maxHeight, windowShare} = isLarge
+    ? SIZES.large
+    : SIZES.regular;
+  const height = Math.min(maxHeight, windowHeight * windowShare);
+  const canvasProps = {
+    width: '100%',
+    height: '100%',
+    viewBox,
+    preserveAspectRatio: 'xMidYMin meet',
+  };
   return (
-    <View aria-hidden style={[tw`-mb-4 -mt-4`, {height}]}>
+    <View aria-hidden style={[tw`-m-4`, {height}]}>
       <Glow level={level}>
-        <Svg {...CANVAS_PROPS}>
+        <Svg {...canvasProps}>
           <Defs>
             <RadialGradient id={gradientId}>
               <Stop offset={0} stopColor={colors.glow} stopOpacity={1} />
@@ -43,11 +55,12 @@ export const Lamp = ({level, isOffline = false}) => {
         </Svg>
       </Glow>
       <View style={tw`absolute inset-0`}>
-        <Svg {...CANVAS_PROPS}>
+        <Svg {...canvasProps}>
           <Rect
             x={168.5}
+            y={CORD_TOP}
             width={3}
-            height={66}
+            height={66 - CORD_TOP}
             fill={colors.onSurfaceVariant}
           />
           <Rect

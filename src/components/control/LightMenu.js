@@ -1,18 +1,26 @@
-import {useNavigation} from '@react-navigation/native';
+import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useState} from 'react';
 import {Menu} from 'react-native-paper';
 import {useDispatch} from 'react-redux';
 import {useTheme} from '../../hooks/useTheme';
 import {identifyLight} from '../../redux/thunks/identify';
 import {resendSettings} from '../../redux/thunks/sync';
+import {Icon} from '../common/Icon';
 import {IconButton} from '../common/IconButton';
 import {showToast} from '../common/showToast';
+import {useModalLayer} from '../common/useModalLayer';
+
+const renderDestructiveIcon = name => () => <Icon name={name} color="error" />;
 
 export const LightMenu = ({light, isOffline, onRemove}) => {
-  const {tw} = useTheme();
+  const {colors, tw} = useTheme();
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const [isOpen, setIsOpen] = useState(false);
+  const closeMenu = () => setIsOpen(false);
+  useModalLayer(isOpen);
+  // Paper's menu lets Android's Back event through to the navigator.
+  usePreventRemove(isOpen, closeMenu);
 
   const openScreen = name => navigation.navigate(name, {targetId: light.id});
 
@@ -49,15 +57,20 @@ export const LightMenu = ({light, isOffline, onRemove}) => {
       onSelect: () => openScreen('wifiSetup'),
     },
     {title: 'Send settings again', icon: 'sync', onSelect: sendSettings},
-    {title: 'Remove light', icon: 'trash-can-outline', onSelect: onRemove},
+    {
+      title: 'Remove light',
+      icon: 'trash-can-outline',
+      isDestructive: true,
+      onSelect: onRemove,
+    },
   ];
 
   return (
     <Menu
       visible={isOpen}
-      onDismiss={() => setIsOpen(false)}
+      onDismiss={closeMenu}
       anchorPosition="bottom"
-      contentStyle={tw`rounded-xl`}
+      contentStyle={tw`rounded-xl border border-outlineVariant`}
       anchor={
         <IconButton
           icon="dots-vertical"
@@ -66,15 +79,17 @@ export const LightMenu = ({light, isOffline, onRemove}) => {
           onPress={() => setIsOpen(true)}
         />
       }>
-      {items.map(({title, icon, isDisabled, onSelect}) => (
+      {items.map(({title, icon, isDestructive, isDisabled, onSelect}) => (
         <Menu.Item
           key={title}
           title={title}
           accessibilityLabel={title}
-          leadingIcon={icon}
+          leadingIcon={isDestructive ? renderDestructiveIcon(icon) : icon}
+          titleStyle={isDestructive && {color: colors.error}}
+          containerStyle={tw`items-center`}
           disabled={isDisabled}
           onPress={() => {
-            setIsOpen(false);
+            closeMenu();
             onSelect();
           }}
         />

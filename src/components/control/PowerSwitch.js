@@ -20,8 +20,8 @@ export const PowerSwitch = ({label, isOn, isDisabled, onChange}) => {
       onPress={() => onChange(!isOn)}
       style={tw.style(
         'h-13 w-21 rounded-full p-1.5',
-        isOn ? 'bg-primary' : 'bg-outline',
-        isDisabled && 'opacity-30',
+        isOn ? 'bg-primary' : 'bg-switchTrack',
+        isDisabled && 'opacity-50',
       )}>
       <Animated.View
         style={[tw`h-10 w-10 rounded-full bg-thumb`, animatedStyle]}

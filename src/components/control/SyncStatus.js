@@ -44,7 +44,6 @@ export const SyncStatus = ({targetId, entry, resource, syncedText, style}) => {
           variant="text"
           label="Retry"
           onPress={() => dispatch(retrySync(failedLights.map(({id}) => id)))}
-          style={tw`-my-2 -mr-2`}
         />
       </View>
     );

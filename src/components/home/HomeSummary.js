@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useSelector} from 'react-redux';
+import {BAR_FONT_SCALE_LIMIT} from '../../assets/theme';
 import {useTheme} from '../../hooks/useTheme';
 import {selectHomeSummary, selectProblems} from '../../redux/selectors';
 import {AppText} from '../common/AppText';
@@ -28,7 +29,11 @@ export const HomeSummary = () => {
   const text = useSelector(selectSummaryText);
   const hasProblems = useSelector(selectHasProblems);
   const label = (
-    <AppText variant="strongCaption" color="onHeader" style={tw`shrink`}>
+    <AppText
+      variant="strongCaption"
+      color="onHeader"
+      maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT}
+      style={tw`shrink`}>
       {text}
     </AppText>
   );

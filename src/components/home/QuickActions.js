@@ -53,8 +53,8 @@ export const QuickActions = () => {
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
-      style={tw`-mx-4`}
-      contentContainerStyle={tw`gap-2 px-4`}>
+      style={tw`-mx-4 -mt-1`}
+      contentContainerStyle={tw`gap-2 px-4 py-1`}>
       <ChoiceChip
         label="All off"
         icon="power"

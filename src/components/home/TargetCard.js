@@ -38,7 +38,12 @@ const ICONS = {
 const getIconProps = (targetType, {isOn, isReachable}) => {
   const icons = ICONS[targetType];
   return isOn
-    ? {name: icons.on, color: 'onBrightnessFill', background: 'brightnessFill'}
+    ? {
+        name: icons.on,
+        color: 'onBrightnessFill',
+        background: 'brightnessFill',
+        hasHalo: true,
+      }
     : {
         name: isReachable ? icons.off : icons.offline,
         color: 'onSurfaceVariant',

@@ -12,7 +12,11 @@ export const BrightnessField = ({value, onChange}) => {
         <AppText variant="cardTitle">Brightness</AppText>
         <AppText variant="cardTitle">{value}%</AppText>
       </View>
-      <BrightnessSlider value={value} minimumValue={1} onChange={onChange} />
+      <BrightnessSlider
+        value={value}
+        minimumValue={1}
+        onValueChange={onChange}
+      />
     </View>
   );
 };

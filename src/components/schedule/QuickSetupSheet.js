@@ -1,5 +1,6 @@
 import BottomSheet, {
   BottomSheetBackdrop,
+  BottomSheetHandle,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import {usePreventRemove} from '@react-navigation/native';
@@ -40,6 +41,20 @@ const renderBackdrop = props => (
   />
 );
 
+// The library's handle and background present themselves to screen readers as
+// adjustable controls, and have no actions.
+const renderHandle = props => (
+  <BottomSheetHandle
+    {...props}
+    accessible={false}
+    accessibilityRole={null}
+    accessibilityLabel={null}
+    accessibilityHint={null}
+  />
+);
+
+const renderBackground = ({style}) => <View style={style} />;
+
 /** It opens when mounted. `entryCount` is the number of entries it replaces. */
 export const QuickSetupSheet = ({targetId, entryCount, onClose}) => {
   const {tw} = useTheme();
@@ -69,12 +84,16 @@ export const QuickSetupSheet = ({targetId, entryCount, onClose}) => {
       enableContentPanningGesture={false}
       topInset={insets.top}
       backdropComponent={renderBackdrop}
+      handleComponent={renderHandle}
+      backgroundComponent={renderBackground}
       backgroundStyle={tw`rounded-3xl bg-background`}
       handleIndicatorStyle={tw`bg-outline`}
       onClose={onClose}>
       <BottomSheetScrollView>
-        <View style={[tw`gap-3 px-4`, {paddingBottom: insets.bottom + 16}]}>
-          <View style={tw`-my-2 flex-row items-center justify-between pl-1`}>
+        <View
+          onAccessibilityEscape={onClose}
+          style={[tw`gap-3 px-4`, {paddingBottom: insets.bottom + 16}]}>
+          <View style={tw`-mb-2 flex-row items-center justify-between pl-1`}>
             <AppText role="heading" variant="heading">
               Quick setup
             </AppText>

@@ -51,6 +51,7 @@ export const WeekTimeline = ({entries, conflicts = []}) => {
           <View key={dayName} style={tw`flex-row items-center`}>
             <AppText
               {...labelProps}
+              variant={isToday ? 'strongSmall' : 'small'}
               color={isToday ? 'primary' : 'onSurfaceVariant'}
               style={tw`w-10`}>
               {dayName}

@@ -7,6 +7,8 @@ import {useTheme} from '../../hooks/useTheme';
 import {AppText} from '../common/AppText';
 import {Card} from '../common/Card';
 import {Icon} from '../common/Icon';
+import {ScrollTarget} from '../common/ScrollTarget';
+import {useAnnouncement} from '../common/useAnnouncement';
 import {LevelBar} from '../control/LevelBar';
 
 const STATES = ['connecting', 'sending', 'joining', 'done'];
@@ -34,6 +36,7 @@ export const ProvisioningProgress = ({deviceName}) => {
     },
     {todo: `Join ${ssid}`, active: `Joining ${ssid}…`, done: `Joined ${ssid}`},
   ];
+  useAnnouncement(steps[activeIndex]?.active);
 
   const renderStep = (step, index) => {
     const isActive = index === activeIndex;
@@ -60,21 +63,21 @@ export const ProvisioningProgress = ({deviceName}) => {
   };
 
   return (
-    <Card style={tw`gap-4 p-4`}>
-      <View aria-live="polite" style={tw`gap-4`}>
+    <ScrollTarget>
+      <Card style={tw`gap-4 p-4`}>
         {steps.map(renderStep)}
-      </View>
-      {state === 'joining' && (
-        <View style={tw`flex-row items-center gap-3`}>
-          <LevelBar
-            level={100 - (remainingMs / JOIN_TIMEOUT_MS) * 100}
-            color="primary"
-          />
-          <AppText variant="caption" color="onSurfaceVariant">
-            Up to {Math.ceil(remainingMs / 1000)} s
-          </AppText>
-        </View>
-      )}
-    </Card>
+        {state === 'joining' && (
+          <View style={tw`flex-row items-center gap-3`}>
+            <LevelBar
+              level={100 - (remainingMs / JOIN_TIMEOUT_MS) * 100}
+              color="primary"
+            />
+            <AppText variant="caption" color="onSurfaceVariant">
+              Up to {Math.ceil(remainingMs / 1000)} s
+            </AppText>
+          </View>
+        )}
+      </Card>
+    </ScrollTarget>
   );
 };

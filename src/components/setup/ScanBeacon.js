@@ -11,7 +11,7 @@ import {RoundIcon} from '../common/RoundIcon';
 
 const PULSE = {duration: 1100};
 const MAX_SIZE = 200;
-const WINDOW_HEIGHT_SHARE = 0.23;
+const WINDOW_HEIGHT_SHARE = 0.24;
 
 export const ScanBeacon = ({isScanning}) => {
   const {tw} = useTheme();
@@ -27,7 +27,7 @@ export const ScanBeacon = ({isScanning}) => {
   useEffect(() => {
     scale.set(
       isScanning
-        ? withRepeat(withTiming(0.86, PULSE), -1, true)
+        ? withRepeat(withTiming(1.08, PULSE), -1, true)
         : withTiming(1),
     );
   }, [isScanning, scale]);
