@@ -19,6 +19,7 @@ export const readOptions = () => {
     scenario: readChoice(query, 'scenario', Object.keys(SCENARIOS)),
     storage: readChoice(query, 'storage', STORAGE_MODES),
     hasInsets: readChoice(query, 'insets', ['0', '1']) === '1',
+    fontScale: Number(readChoice(query, 'fontScale', ['1', '1.5', '2'])),
   };
 };
 

@@ -49,6 +49,35 @@ body {
   scrollbar-width: none;
 }
 
+/* The browser's switch takes the shape of the iOS one: track, thumb, input. */
+.app div:has(> input[role='switch']) {
+  width: 51px !important;
+  height: 31px !important;
+
+  > :nth-child(1) {
+    height: 100%;
+    border-radius: 16px !important;
+  }
+
+  > :nth-child(2) {
+    inset: 3px auto auto 3px;
+    width: 25px !important;
+    height: 25px !important;
+    margin: 0 !important;
+    background-color: #fff !important;
+  }
+
+  &:has(:checked) > :nth-child(2) {
+    left: 23px;
+  }
+}
+
+/* See fontScale.js. */
+.app [data-font-scale] {
+  font-size: var(--font-size) !important;
+  line-height: var(--line-height) !important;
+}
+
 /*
  * A page cannot set env(safe-area-inset-*), so this overrides the padding of
  * the element with which react-native-safe-area-context measures it.

@@ -1,0 +1,124 @@
+import {
+  chooseMenuItem,
+  defineState,
+  EMPTY,
+  HOME,
+  openCard,
+  PASSWORD,
+  press,
+  SINGLE,
+  skipUntilText,
+  typeText,
+  updateDevices,
+  waitForText,
+} from './defineState.mjs';
+
+const openScan = press('Add a light');
+const openWifi = [openScan, press(/^LED-4F2A/)];
+const sendPassword = password => [
+  typeText('Password', password),
+  press('Send'),
+];
+const openName = [
+  ...openWifi,
+  ...sendPassword(PASSWORD),
+  skipUntilText('Name your light'),
+];
+const openChangeWifi = [press('Settings'), press(/^Change Wi-Fi/)];
+const withPhone = phone => ({...EMPTY, phone});
+
+export const SETUP_STATES = [
+  defineState('scan-searching', EMPTY, openScan, waitForText('LED-4F2A')),
+  defineState(
+    'scan-results',
+    {home: {lights: [{name: 'Porch'}], newDeviceCount: 2}},
+    openScan,
+    skipUntilText('Choose your light'),
+  ),
+  defineState(
+    'scan-nothing-found',
+    {home: {}},
+    openScan,
+    skipUntilText('Nothing nearby'),
+  ),
+  defineState(
+    'scan-failed',
+    withPhone({scanErrorCode: 600}),
+    openScan,
+    skipUntilText('The search didn’t work'),
+  ),
+  defineState(
+    'scan-bluetooth-off',
+    withPhone({bluetoothState: 'PoweredOff'}),
+    openScan,
+    waitForText('Bluetooth is off'),
+  ),
+  defineState(
+    'scan-bluetooth-denied',
+    withPhone({bluetoothPermission: 'blocked'}),
+    openScan,
+    waitForText('Bluetooth isn’t allowed'),
+  ),
+  defineState(
+    'scan-unsupported',
+    withPhone({bluetoothState: 'Unsupported'}),
+    openScan,
+    waitForText('can’t set up lights'),
+  ),
+  defineState(
+    'wifi-location-denied',
+    withPhone({locationPermission: 'blocked'}),
+    ...openWifi,
+    waitForText('Type your network’s name'),
+  ),
+  defineState('wifi-invalid', EMPTY, ...openWifi, ...sendPassword('short')),
+  defineState(
+    'wifi-progress',
+    EMPTY,
+    updateDevices({joinResponse: 'silent'}),
+    ...openWifi,
+    ...sendPassword(PASSWORD),
+    waitForText('Joining'),
+    ({page}) => page.clock.fastForward(12000),
+  ),
+  defineState(
+    'wifi-wrong-password',
+    EMPTY,
+    ...openWifi,
+    ...sendPassword('not-the-password'),
+    skipUntilText('wrong password'),
+  ),
+  defineState('name', EMPTY, ...openName),
+  defineState(
+    'name-new-zone-error',
+    EMPTY,
+    ...openName,
+    press('New zone', 'radio'),
+    press('Save'),
+  ),
+  defineState('name-leave-dialog', EMPTY, ...openName, press('Back')),
+  defineState(
+    'reprovision',
+    SINGLE,
+    openCard('Desk lamp'),
+    chooseMenuItem('Re-provision Wi-Fi'),
+  ),
+  defineState('change-wifi', HOME, ...openChangeWifi),
+  defineState(
+    'change-wifi-progress',
+    HOME,
+    updateDevices({joinResponse: 'silent'}),
+    ...openChangeWifi,
+    typeText('Password', PASSWORD),
+    press(/^Send to/),
+    waitForText('Joining'),
+  ),
+  defineState(
+    'change-wifi-done',
+    SINGLE,
+    ...openChangeWifi,
+    typeText('Password', PASSWORD),
+    press(/^Send to/),
+    skipUntilText('1 of 1 joined'),
+  ),
+];
