@@ -64,3 +64,7 @@ export const pickTime = async (name, time) => {
     );
   await pressButton('OK');
 };
+
+/** A toast fades in on the native side, so `toBeVisible` does not apply. */
+export const expectToast = message =>
+  expect(screen.getByText(message)).toBeOnTheScreen();

@@ -21,9 +21,13 @@ export const advanceTime = async durationMs => {
 /**
  * Renders the real App over the simulator, a real Realm and fake timers, and
  * waits for the first poll. `home` is a description for `seedHome`, `phone` a
- * patch for `updatePhone`. Lights are addressed by their name in the app.
+ * patch for `updatePhone`, and `beforeOpen` is awaited by each attempt to open
+ * the Realm. Lights are addressed by their name in the app.
  */
-export const launchApp = async (home = SCENARIOS.empty, {phone = {}} = {}) => {
+export const launchApp = async (
+  home = SCENARIOS.empty,
+  {phone = {}, beforeOpen} = {},
+) => {
   jest.useFakeTimers({now: START_DATE});
   const realm = openTestRealm();
   const simulator = createSimulator();
@@ -33,7 +37,10 @@ export const launchApp = async (home = SCENARIOS.empty, {phone = {}} = {}) => {
 
   const restartApp = async () => {
     view?.unmount();
-    const openRealm = async () => realm;
+    const openRealm = async () => {
+      await beforeOpen?.();
+      return realm;
+    };
     view = render(
       <App services={createSimulatedServices(simulator, {openRealm})} />,
     );
