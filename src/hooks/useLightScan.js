@@ -1,7 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
 import orderBy from 'lodash/orderBy';
 import throttle from 'lodash/throttle';
-import {useEffect, useReducer, useRef, useState} from 'react';
+import {useEffect, useReducer, useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {scanForLights} from '../redux/thunks/provisioning';
 
@@ -31,7 +31,7 @@ export const useLightScan = isEnabled => {
   const [attemptCount, restartScan] = useReducer(count => count + 1, 0);
   const [phase, setPhase] = useState('scanning');
   const [devices, setDevices] = useState([]);
-  const isTouching = useRef(false);
+  const [frozenDevices, setFrozenDevices] = useState(null);
   const isRunning = isEnabled && isFocused && isActive;
 
   useEffect(() => {
@@ -43,11 +43,9 @@ export const useLightScan = isEnabled => {
     const devicesById = new Map();
     const publishDevices = () =>
       setDevices(orderBy([...devicesById.values()], 'sortRssi', 'desc'));
-    const publishLater = throttle(
-      () => isTouching.current || publishDevices(),
-      RENDER_INTERVAL_MS,
-      {leading: false},
-    );
+    const publishLater = throttle(publishDevices, RENDER_INTERVAL_MS, {
+      leading: false,
+    });
     const onDevice = device => {
       const {deviceId} = device;
       devicesById.set(deviceId, mergeDevice(devicesById.get(deviceId), device));
@@ -61,6 +59,7 @@ export const useLightScan = isEnabled => {
     };
 
     setPhase('scanning');
+    setFrozenDevices(null);
     publishDevices();
     dispatch(scanForLights({onDevice, signal})).then(
       () => endScan('done'),
@@ -72,9 +71,8 @@ export const useLightScan = isEnabled => {
     };
   }, [dispatch, isRunning, attemptCount]);
 
-  const setTouching = value => {
-    isTouching.current = value;
-  };
+  const setTouching = isTouching =>
+    setFrozenDevices(isTouching ? devices : null);
 
-  return {devices, phase, restartScan, setTouching};
+  return {devices: frozenDevices ?? devices, phase, restartScan, setTouching};
 };
