@@ -2,8 +2,15 @@ import {countGraphemes} from 'unicode-segmenter/grapheme';
 
 export const MAX_NAME_LENGTH = 30;
 
+// Pasted text can contain these, and `trim` keeps them.
+const ZERO_WIDTH_SPACES = /[\u200b\u2060]/g;
+
 export const normalizeName = name =>
-  name.normalize('NFC').replace(/\s+/g, ' ').trim();
+  name
+    .replace(ZERO_WIDTH_SPACES, '')
+    .normalize('NFC')
+    .replace(/\s+/g, ' ')
+    .trim();
 
 const toComparisonKey = name => normalizeName(name).toLowerCase();
 
