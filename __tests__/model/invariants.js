@@ -9,7 +9,9 @@ const RESOURCES = ['schedules', 'auto'];
 // Cheaper than `expect`, which matters for a check on every store change.
 const assertEqual = (subject, actual, expected) => {
   if (!isEqual(actual, expected)) {
-    expect({[subject]: actual}).toEqual({[subject]: expected});
+    throw new Error(
+      `Unexpected ${subject}:\nactual=${JSON.stringify(actual)}\nexpected=${JSON.stringify(expected)}`,
+    );
   }
 };
 

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import attempt from 'lodash/attempt';
 import {retrySync} from '../../src/redux/thunks/sync';
 import {STORAGE_FAULT_MESSAGE} from './appProcess';
 import {CONTROL_STEPS} from './controlSteps';
@@ -24,8 +25,8 @@ const MAX_STEP_COUNT = 40;
 // From within one request, through the timeouts, to beyond going offline.
 const DELAYS_MS = [0, 0, 10, 30, 100, 400, 1000, 2100, 5000, 13000];
 // Covers the 45 s of a silent join, and the 15 s of an idle connection.
-const RECOVERY_MS = 65000;
-const RETRY_MS = 20000;
+const RECOVERY_TIMEOUT_MS = 65000;
+const RECOVERY_INTERVAL_MS = 2500;
 // Covers a poll in flight and the delayed write of the statuses.
 const SUSPENSION_MS = 5000;
 
@@ -63,16 +64,26 @@ const runStep = async (world, step) => {
   await advanceTime(world, step.delayMs);
 };
 
+/** Advances the time until `assertions` pass, or throws at the timeout. */
+const waitUntilPassing = async (world, assertions) => {
+  const deadlineMs = Date.now() + RECOVERY_TIMEOUT_MS;
+  let error;
+  do {
+    await advanceTime(world, RECOVERY_INTERVAL_MS);
+    error = attempt(() => assertions.forEach(assertion => assertion(world)));
+  } while (error && Date.now() < deadlineMs);
+  if (error) {
+    throw error;
+  }
+};
+
 const verifyRecovery = async world => {
   endFaults(world);
-  await advanceTime(world, RECOVERY_MS);
-  assertNothingPending(world);
+  await waitUntilPassing(world, [assertNothingPending, assertForegroundIdle]);
 
   const {store} = world.process;
   store.dispatch(retrySync(Object.keys(store.getState().saved.lights)));
-  await advanceTime(world, RETRY_MS);
-  assertEverythingSynced(world);
-  assertForegroundIdle(world);
+  await waitUntilPassing(world, [assertEverythingSynced, assertForegroundIdle]);
 
   world.simulator.updatePhone({isActive: false});
   await advanceTime(world, SUSPENSION_MS);

@@ -12,6 +12,15 @@ const createShard = seed => ({
   displayName: `seed ${seed}`,
   rootDir: path.join(__dirname, '../..'),
   testMatch: ['<rootDir>/__tests__/model/randomSequences-test.js'],
+  // Looking up a global through Jest's sandbox is slow.
+  sandboxInjectedGlobals: [
+    'Array',
+    'JSON',
+    'Math',
+    'Object',
+    'Promise',
+    'Symbol',
+  ],
   globals: {
     MODEL_RUN: {
       seed,
