@@ -2,6 +2,7 @@ import dayjs from 'dayjs';
 import relativeTime from 'dayjs/plugin/relativeTime';
 import updateLocale from 'dayjs/plugin/updateLocale';
 import sortBy from 'lodash/sortBy';
+import {isActiveNextDay} from './schedules';
 import {
   DAY_NAMES,
   EVERY_DAY,
@@ -114,19 +115,29 @@ export const formatHour = (hour, uses24HourClock) =>
     ? String(hour).padStart(2, '0')
     : `${hour % 12 || 12}${hour % 24 < 12 ? 'a' : 'p'}`;
 
-/** The text equivalent of the week timeline. */
+/** The timeline's text equivalent. An overnight entry is on both days. */
 export const formatWeek = (entries, uses24HourClock) => {
   const enabledEntries = sortBy(
     entries.filter(entry => entry.enabled),
     'startMinute',
   );
   return DAY_NAMES.map((dayName, dayIndex) => {
-    const periods = enabledEntries
-      .filter(entry => hasDay(entry.days, dayIndex))
-      .map(
-        entry =>
-          `${formatTimeRange(entry, uses24HourClock)} at ${entry.brightness}%`,
-      );
+    const previousDayIndex = (dayIndex + 6) % 7;
+    const periods = [
+      ...enabledEntries
+        .filter(isActiveNextDay)
+        .filter(entry => hasDay(entry.days, previousDayIndex))
+        .map(
+          entry =>
+            `until ${formatTime(entry.endMinute, uses24HourClock)} at ${entry.brightness}%`,
+        ),
+      ...enabledEntries
+        .filter(entry => hasDay(entry.days, dayIndex))
+        .map(
+          entry =>
+            `${formatTimeRange(entry, uses24HourClock)} at ${entry.brightness}%`,
+        ),
+    ];
     return `${dayName}: ${periods.join(', ') || 'nothing scheduled'}.`;
   }).join(' ');
 };
