@@ -1,0 +1,99 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import {openApp} from './support/index.mjs';
+
+const MEMBER_NAMES = ['Desk lamp', 'Porch'];
+
+const QUICK_SETUP_SCHEDULES = [
+  {days: 0b0011111, start: 420, end: 480, brightness: 70, enabled: true},
+  {days: 0b1100000, start: 540, end: 660, brightness: 70, enabled: true},
+];
+
+const getControl = (page, role, name) =>
+  page.getByRole(role, {name, exact: true});
+
+const pressButton = (page, name) => getControl(page, 'button', name).click();
+
+/** Taps the button `name`, and waits for the screen titled `title`. */
+const openScreen = async (page, name, title) => {
+  await pressButton(page, name);
+  await getControl(page, 'heading', title).waitFor();
+};
+
+const pickTime = async (page, fieldName, time) => {
+  await pressButton(page, new RegExp(`^${fieldName},`));
+  await pressButton(page, 'toggle keyboard');
+  for (const [index, digits] of time.split(':').entries()) {
+    const input = page.getByPlaceholder('00').nth(index);
+    // Focus reformats the value, which would undo the selection of `fill`.
+    await input.click();
+    await input.fill(digits);
+  }
+  await pressButton(page, 'OK');
+  await getControl(page, 'button', `${fieldName}, ${time}`).waitFor();
+};
+
+const fillMondayEntry = async (page, startTime, endTime) => {
+  await openScreen(page, 'Add', 'New schedule');
+  await pressButton(page, 'Mon');
+  await pickTime(page, 'Start', startTime);
+  await pickTime(page, 'End', endTime);
+};
+
+test('the members of a new zone hold its Quick setup and auto mode', async () => {
+  const {page, getLight, waitForLight} = await openApp({scenario: 'home'});
+  const outsider = await getLight('Ceiling');
+
+  await openScreen(page, 'New zone', 'New zone');
+  await getControl(page, 'textbox', 'Name').fill('Study');
+  for (const name of MEMBER_NAMES) {
+    await getControl(page, 'checkbox', new RegExp(name)).click();
+  }
+  await openScreen(page, 'Save', 'Lights');
+  await openScreen(page, /^Study,/, 'Study');
+
+  await openScreen(page, /Schedules/, 'Schedules');
+  await openScreen(page, 'Quick setup', 'Quick setup');
+  await pressButton(page, 'Apply');
+  await pressButton(page, 'Create');
+  await openScreen(page, 'Back', 'Study');
+
+  await openScreen(page, /Auto mode/, 'Auto mode');
+  await getControl(page, 'switch', 'Auto mode').click();
+  await getControl(page, 'radio', 'High').click();
+  await getControl(page, 'switch', 'Limit duration').click();
+  await openScreen(page, 'Save', 'Study');
+
+  // Porch is on Bluetooth only. A light receives its schedules first.
+  for (const name of MEMBER_NAMES) {
+    const {schedules, auto} = await waitForLight(
+      name,
+      light => light.auto.sensitivity === 'high',
+    );
+    assert.deepEqual(schedules, QUICK_SETUP_SCHEDULES);
+    assert.deepEqual(auto, {
+      enabled: true,
+      sensitivity: 'high',
+      durationMinutes: 240,
+    });
+  }
+  const {schedules, auto} = await getLight('Ceiling');
+  assert.deepEqual([schedules, auto], [outsider.schedules, outsider.auto]);
+});
+
+test('times set in the picker are saved, and an overlap is rejected', async () => {
+  const {page, getLight, waitForLight} = await openApp({scenario: 'single'});
+  await openScreen(page, /^Desk lamp,/, 'Desk lamp');
+  await openScreen(page, /Schedules/, 'Schedules');
+  await fillMondayEntry(page, '17:30', '21:45');
+  await openScreen(page, 'Save', 'Schedules');
+  await waitForLight('Desk lamp', light => light.schedules.length > 0);
+
+  await fillMondayEntry(page, '21:00', '23:00');
+  await pressButton(page, 'Save');
+
+  await page.getByRole('alert').getByText('Overlaps with entry 1').waitFor();
+  assert.deepEqual((await getLight('Desk lamp')).schedules, [
+    {days: 1, start: 1050, end: 1305, brightness: 70, enabled: true},
+  ]);
+});
