@@ -48,7 +48,13 @@ export const useBatchProvisioning = lights => {
     setIsSending(false);
   };
 
-  const toggleLight = id => setSelectedIds(toggleId(selectedIds, id));
+  const toggleLight = id => {
+    setSelectedIds(toggleId(selectedIds, id));
+    // A joined light that is selected again no longer counts as joined.
+    if (!results[id]?.errorReason) {
+      setResults(omit(results, id));
+    }
+  };
 
   return {
     isSending,
