@@ -9,6 +9,8 @@ test('a poll that read 30% before the owner set 80% is not rendered', async () =
   const app = await openDeskLamp();
   await app.updateLight('Desk lamp', {latencyMs: 1500});
   await waitForPoll(app);
+  // The command is then acknowledged before the poll's report reaches the store.
+  await app.updateLight('Desk lamp', {latencyMs: 20});
 
   fireEvent.press(getButton('80%'));
 
