@@ -49,6 +49,12 @@ body {
   scrollbar-width: none;
 }
 
+/* As in Yoga, text shrinks only on request, and then below its longest word. */
+:where(.app [dir]) {
+  flex-shrink: 0;
+  min-width: 0;
+}
+
 /* The browser's switch takes the shape of the iOS one: track, thumb, input. */
 .app div:has(> input[role='switch']) {
   width: 51px !important;

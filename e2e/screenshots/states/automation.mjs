@@ -39,7 +39,7 @@ export const AUTOMATION_STATES = [
     'schedules-failed',
     withLamp({schedules: [{}]}),
     ...openLampSchedules,
-    updateDevices({httpStatus: 500}),
+    updateDevices({httpStatus: 500, isBleWriteRefused: true}),
     press('Entry 1 enabled', 'switch'),
     waitForText('didn’t accept it'),
   ),
@@ -85,6 +85,8 @@ export const AUTOMATION_STATES = [
     withLamp({schedules: [{}]}),
     ...openLampSchedules,
     press('Quick setup'),
+    // A press before the sheet has risen would scroll the page to the button.
+    ({page}) => page.waitForTimeout(1000),
     press('Apply'),
   ),
   defineState(

@@ -3,6 +3,7 @@ import {
   defineState,
   openCard,
   press,
+  skipUntilText,
   waitForText,
 } from './defineState.mjs';
 
@@ -32,35 +33,39 @@ const LONG_NAMES = {
   },
   phone: {uses24HourClock: false},
 };
+
+const defineLongState = (name, ...steps) =>
+  defineState(`long-${name}`, LONG_NAMES, skipUntilText('1 offline'), ...steps);
+
 const openZone = openCard(ZONE_NAME);
 const openWideLight = openCard(WIDE_NAME);
 
 export const LONG_NAME_STATES = [
-  defineState('long-home', LONG_NAMES),
-  defineState('long-toast', LONG_NAMES, press('All off'), waitForText('Undo')),
-  defineState('long-attention', LONG_NAMES, press(/needs attention/)),
-  defineState('long-light', LONG_NAMES, openWideLight),
-  defineState(
-    'long-remove-dialog',
-    LONG_NAMES,
+  defineLongState('home'),
+  defineLongState('toast', press('All off'), waitForText('Undo')),
+  defineLongState('attention', press(/needs attention/)),
+  defineLongState('light', openWideLight),
+  defineLongState(
+    'remove-dialog',
+
     openWideLight,
     chooseMenuItem('Remove light'),
   ),
-  defineState(
-    'long-move',
-    LONG_NAMES,
+  defineLongState(
+    'move',
+
     openWideLight,
     chooseMenuItem('Move to zone'),
   ),
-  defineState('long-zone', LONG_NAMES, openZone),
-  defineState('long-zone-edit', LONG_NAMES, openZone, press('Edit')),
-  defineState(
-    'long-schedules-pending',
-    LONG_NAMES,
+  defineLongState('zone', openZone),
+  defineLongState('zone-edit', openZone, press('Edit')),
+  defineLongState(
+    'schedules-pending',
+
     openZone,
     press(/^Schedules/),
     press('Entry 1 enabled', 'switch'),
     waitForText(/is offline$/),
   ),
-  defineState('long-scene-edit', LONG_NAMES, press('Edit scenes'), press(/^W/)),
+  defineLongState('scene-edit', press('Edit scenes'), press(/^W/)),
 ];

@@ -1,8 +1,11 @@
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {useTheme} from '../../hooks/useTheme';
 import {AppText} from './AppText';
 import {RoundIcon} from './RoundIcon';
 import {Touchable} from './Touchable';
+
+// Scales with the text. In a narrower row, `control` wraps to the next line.
+const MIN_CONTENT_WIDTH = 120;
 
 /**
  * `leading` and `trailing` are part of the row's touch target. `control` is a
@@ -22,14 +25,18 @@ export const ListRow = ({
   ...touchProps
 }) => {
   const {tw} = useTheme();
+  const {fontScale} = useWindowDimensions();
   const Container = touchProps.onPress ? Touchable : View;
   return (
-    <View style={tw`flex-row items-center`}>
+    <View style={tw`flex-row flex-wrap items-center justify-end`}>
       <Container
-        style={tw.style(
-          'min-h-14 flex-1 flex-row items-center gap-3 py-3 pl-4',
-          control ? 'pr-1' : 'pr-4',
-        )}
+        style={[
+          tw.style(
+            'min-h-14 flex-1 flex-row items-center gap-3 py-3 pl-4',
+            control ? 'pr-1' : 'pr-4',
+          ),
+          control && {minWidth: MIN_CONTENT_WIDTH * fontScale},
+        ]}
         {...touchProps}>
         {leading}
         <View style={tw`flex-1`}>

@@ -11,7 +11,11 @@ export const SectionTitle = ({title, action}) => {
         'flex-row flex-wrap items-center justify-between pl-1',
         action ? '-my-3' : '-mb-1',
       )}>
-      <AppText role="heading" variant="label" color="onSurfaceVariant">
+      <AppText
+        role="heading"
+        variant="label"
+        color="onSurfaceVariant"
+        style={action && tw`py-2`}>
         {title}
       </AppText>
       {action}

@@ -4,6 +4,9 @@ import {PaperProvider} from 'react-native-paper';
 import {useReducedMotion} from 'react-native-reanimated';
 import {DARK_THEME, LIGHT_THEME} from '../../assets/theme';
 import {ThemeContext} from '../../hooks/useTheme';
+import {Icon} from './Icon';
+
+const PAPER_SETTINGS = {icon: props => <Icon {...props} />};
 
 /** The one subscriber to the phone's color scheme. */
 export const ThemeProvider = ({children}) => {
@@ -17,7 +20,9 @@ export const ThemeProvider = ({children}) => {
     <ThemeContext value={theme}>
       {/* The header is dark in both themes. */}
       <StatusBar barStyle="light-content" />
-      <PaperProvider theme={paperTheme}>{children}</PaperProvider>
+      <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
+        {children}
+      </PaperProvider>
     </ThemeContext>
   );
 };

@@ -1,5 +1,6 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useState} from 'react';
+import {View} from 'react-native';
 import {Menu} from 'react-native-paper';
 import {useDispatch} from 'react-redux';
 import {useTheme} from '../../hooks/useTheme';
@@ -65,35 +66,41 @@ export const LightMenu = ({light, isOffline, onRemove}) => {
     },
   ];
 
+  const renderItem = ({title, icon, isDestructive, isDisabled, onSelect}) => (
+    <Menu.Item
+      key={title}
+      title={title}
+      accessibilityLabel={title}
+      leadingIcon={isDestructive ? renderDestructiveIcon(icon) : icon}
+      titleStyle={isDestructive && {color: colors.error}}
+      containerStyle={tw`items-center`}
+      disabled={isDisabled}
+      onPress={() => {
+        closeMenu();
+        onSelect();
+      }}
+    />
+  );
+
+  // A closed Menu runs a hide animation when it mounts, and stays hidden if it is
+  // opened before that ends. It is therefore mounted only while open.
   return (
-    <Menu
-      visible={isOpen}
-      onDismiss={closeMenu}
-      anchorPosition="bottom"
-      contentStyle={tw`rounded-xl border border-outlineVariant`}
-      anchor={
-        <IconButton
-          icon="dots-vertical"
-          label="More options"
-          color="onHeader"
-          onPress={() => setIsOpen(true)}
-        />
-      }>
-      {items.map(({title, icon, isDestructive, isDisabled, onSelect}) => (
-        <Menu.Item
-          key={title}
-          title={title}
-          accessibilityLabel={title}
-          leadingIcon={isDestructive ? renderDestructiveIcon(icon) : icon}
-          titleStyle={isDestructive && {color: colors.error}}
-          containerStyle={tw`items-center`}
-          disabled={isDisabled}
-          onPress={() => {
-            closeMenu();
-            onSelect();
-          }}
-        />
-      ))}
-    </Menu>
+    <View>
+      <IconButton
+        icon="dots-vertical"
+        label="More options"
+        color="onHeader"
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <Menu
+          visible
+          onDismiss={closeMenu}
+          contentStyle={tw`rounded-xl border border-outlineVariant`}
+          anchor={<View style={tw`h-px`} />}>
+          <View role="menu">{items.map(renderItem)}</View>
+        </Menu>
+      )}
+    </View>
   );
 };

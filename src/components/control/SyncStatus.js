@@ -33,12 +33,12 @@ export const SyncStatus = ({targetId, entry, resource, syncedText, style}) => {
 
   if (failedLights.length > 0) {
     return (
-      <View style={[tw`flex-row items-center`, style]}>
+      <View style={[tw`flex-row flex-wrap items-center justify-end`, style]}>
         <StatusText
           icon="alert-circle"
           color="error"
           text={`Failed · ${formatNames(failedLights)} didn’t accept it`}
-          style={tw`flex-1`}
+          style={tw`min-w-[66%] flex-1`}
         />
         <AppButton
           variant="text"

@@ -86,7 +86,7 @@ export const QuickSetupSheet = ({targetId, entryCount, onClose}) => {
       backdropComponent={renderBackdrop}
       handleComponent={renderHandle}
       backgroundComponent={renderBackground}
-      backgroundStyle={tw`rounded-3xl bg-background`}
+      backgroundStyle={tw`rounded-t-3xl border-t border-outlineVariant bg-background`}
       handleIndicatorStyle={tw`bg-outline`}
       onClose={onClose}>
       <BottomSheetScrollView>

@@ -12,6 +12,9 @@ import {ListRow} from '../common/ListRow';
 import {ToggleSwitch} from '../common/ToggleSwitch';
 import {SyncStatus} from '../control/SyncStatus';
 
+// A no-break space keeps AM and PM on the line of their time.
+const joinMeridiems = text => text.replace(/ (?=[AP]M)/g, '\u00A0');
+
 /** One entry in the list of `targetId`. An entry of its zone is read-only. */
 export const ScheduleCard = ({entry, number, targetId}) => {
   const {tw} = useTheme();
@@ -51,7 +54,7 @@ export const ScheduleCard = ({entry, number, targetId}) => {
             </AppText>
           </View>
         }
-        title={times}
+        title={joinMeridiems(times)}
         titleVariant={uses24HourClock ? 'header' : 'cardTitle'}
         titleColor={entry.enabled ? 'onSurface' : 'onSurfaceVariant'}
         subtitle={details}

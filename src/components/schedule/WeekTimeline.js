@@ -35,7 +35,11 @@ export const WeekTimeline = ({entries, conflicts = []}) => {
   const weekMinute = getWeekMinute(useNow());
   const blocks = [
     ...entries.flatMap(toBlocks),
-    ...conflicts.map(interval => ({...interval, color: 'error', opacity: 1})),
+    ...conflicts.map(interval => ({
+      ...interval,
+      color: 'conflict',
+      opacity: 1,
+    })),
   ];
   const labelProps = {variant: 'small', maxFontSizeMultiplier: 1.2};
 
@@ -75,7 +79,7 @@ export const WeekTimeline = ({entries, conflicts = []}) => {
               {isToday && (
                 <View
                   style={[
-                    tw`absolute -top-0.5 h-4.5 w-0.5 rounded bg-primary`,
+                    tw`absolute -top-0.5 -ml-0.5 h-4.5 w-1 border-l border-r border-surface bg-primary`,
                     {left: toPercent(weekMinute % MINUTES_PER_DAY)},
                   ]}
                 />

@@ -3,6 +3,7 @@ import {useSelector} from 'react-redux';
 import {Card} from '../common/Card';
 import {ChoiceRow} from '../common/ChoiceRow';
 import {Icon} from '../common/Icon';
+import {ScrollTarget} from '../common/ScrollTarget';
 import {describeProvisioningFailure} from './provisioningTexts';
 
 const PROGRESS_LABELS = {
@@ -50,14 +51,16 @@ export const BatchLightCard = ({light, batch}) => {
   };
 
   return (
-    <Card>
-      <ChoiceRow
-        title={light.name}
-        isChecked={isSelected}
-        isDisabled={batch.isSending}
-        onPress={() => batch.toggleLight(light.id)}
-        {...getStatusProps()}
-      />
-    </Card>
+    <ScrollTarget isActive={progressLabel !== undefined}>
+      <Card>
+        <ChoiceRow
+          title={light.name}
+          isChecked={isSelected}
+          isDisabled={batch.isSending}
+          onPress={() => batch.toggleLight(light.id)}
+          {...getStatusProps()}
+        />
+      </Card>
+    </ScrollTarget>
   );
 };

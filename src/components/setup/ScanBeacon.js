@@ -35,7 +35,7 @@ export const ScanBeacon = ({isScanning}) => {
   return (
     <View
       style={[
-        tw`items-center justify-center self-center`,
+        tw`my-1 items-center justify-center self-center`,
         {width: size, height: size},
       ]}>
       <Animated.View style={[tw`absolute inset-0`, animatedStyle]}>
