@@ -145,14 +145,21 @@ export const assertForegroundIdle = world => {
   );
 };
 
-export const assertBackgroundIdle = ({simulator}) => {
-  const stats = simulator.getBleStats();
-  expect({...stats, timerCount: jest.getTimerCount()}).toMatchObject({
-    isScanning: false,
-    scanListenerCount: 0,
+export const assertDisconnected = ({simulator}) => {
+  const {connectionCount, monitorCount, maxConnectionCount} =
+    simulator.getBleStats();
+  expect({connectionCount, monitorCount}).toEqual({
     connectionCount: 0,
     monitorCount: 0,
-    timerCount: 0,
   });
-  expect(stats.maxConnectionCount).toBeLessThanOrEqual(3);
+  expect(maxConnectionCount).toBeLessThanOrEqual(3);
+};
+
+export const assertNoScanOrTimer = ({simulator}) => {
+  const {isScanning, scanListenerCount} = simulator.getBleStats();
+  assertEqual(
+    'background',
+    {isScanning, scanListenerCount, timerCount: jest.getTimerCount()},
+    {isScanning: false, scanListenerCount: 0, timerCount: 0},
+  );
 };

@@ -3,7 +3,7 @@ import {openTestRealm} from '../support/realm';
 import {runSequence, sequenceArbitrary} from './sequence';
 
 // soak.config.js sets MODEL_RUN for each of its shards.
-const {seed, numRuns, timeoutMs} = global.MODEL_RUN ?? {seed: 1, numRuns: 150};
+const {seed, numRuns, timeoutMs} = global.MODEL_RUN ?? {seed: 1, numRuns: 200};
 
 test(
   'edits reach the lights through random faults, and nothing leaks',

@@ -5,9 +5,10 @@ import {STORAGE_FAULT_MESSAGE} from './appProcess';
 import {CONTROL_STEPS} from './controlSteps';
 import {endFaults, FAULT_STEPS} from './faultSteps';
 import {
-  assertBackgroundIdle,
+  assertDisconnected,
   assertEverythingSynced,
   assertForegroundIdle,
+  assertNoScanOrTimer,
   assertNothingPending,
   assertSavedMatchesModel,
   assertStoreMatchesRealm,
@@ -87,7 +88,9 @@ const verifyRecovery = async world => {
 
   world.simulator.updatePhone({isActive: false});
   await advanceTime(world, SUSPENSION_MS);
-  assertBackgroundIdle(world);
+  assertDisconnected(world);
+  // An unused scan runs on until Android would allow the next one to start.
+  await waitUntilPassing(world, [assertNoScanOrTimer]);
   assertStoreMatchesRealm(world);
 };
 
