@@ -1,7 +1,7 @@
 import isEqual from 'lodash/isEqual';
 import {toEntryPayload} from './payloads';
 
-// Schedules come first, so that leaving auto mode never runs an outdated list.
+// Schedules are sent first, so that a light leaves auto mode with the new list.
 export const RESOURCES = ['schedules', 'auto'];
 
 export const getSyncRecordId = (lightId, resource) => `${lightId}:${resource}`;
