@@ -46,6 +46,10 @@ const replaceEntries = (transaction, home, {targetId, entries}) => {
   }
 };
 
+// The timestamp also exceeds the index of a deleted entry that Undo may restore.
+const getNextSortIndex = entries =>
+  Math.max(Date.now(), ...entries.map(entry => entry.sortIndex + 1));
+
 const storeEntry =
   (entry, {isResuming}) =>
   (dispatch, getState) => {
@@ -61,7 +65,7 @@ const storeEntry =
     const sortIndex =
       home.saved.schedules[entry.id]?.sortIndex ??
       entry.sortIndex ??
-      Math.max(-1, ...entries.map(other => other.sortIndex)) + 1;
+      getNextSortIndex(entries);
     const targetType = getTargetType(home, targetId);
     return dispatch(
       saveEdit(transaction => {
