@@ -44,11 +44,12 @@ export const formatCount = (count, noun) =>
 export const formatLevel = level => (level > 0 ? `${level}%` : 'Off');
 
 /** Returns "A", "A and B", "A, B and C" or "A, B and 2 more". */
-export const formatNames = records => {
+export const formatNames = (records, maxNameCount = MAX_LISTED_NAME_COUNT) => {
   const names = records.map(record => record.name);
+  const listedCount = maxNameCount - 1;
   const items =
-    names.length > MAX_LISTED_NAME_COUNT
-      ? [...names.slice(0, 2), `${names.length - 2} more`]
+    names.length > maxNameCount
+      ? [...names.slice(0, listedCount), `${names.length - listedCount} more`]
       : names;
   return items.length > 1
     ? `${items.slice(0, -1).join(', ')} and ${items[items.length - 1]}`

@@ -8,6 +8,9 @@ import {selectLights, selectTargetLights} from '../selectors';
 import {noticeRaised} from '../slices/noticeSlice';
 import {commandSettled, commandsStarted} from '../slices/statusSlice';
 
+// More names than this would cover the screen; Needs attention lists them all.
+const MAX_UNREACHED_NAME_COUNT = 10;
+
 /** Resolves false if the command failed and no newer command replaces it. */
 const sendCommand =
   (light, output, commandId) =>
@@ -50,7 +53,7 @@ export const setLightStates =
   };
 
 export const describeUnreachedLights = lights =>
-  `Couldn’t reach ${formatNames(lights)}.`;
+  `Couldn’t reach ${formatNames(lights, MAX_UNREACHED_NAME_COUNT)}.`;
 
 const setStatesAndReport = (lights, getNextOutput) => async dispatch => {
   const unreachedLights = await dispatch(setLightStates(lights, getNextOutput));
