@@ -1,4 +1,5 @@
 import groupBy from 'lodash/groupBy';
+import memoize from 'lodash/memoize';
 import sortBy from 'lodash/sortBy';
 import {getAutoValues} from './autoSettings';
 import {getDesiredMode} from './modes';
@@ -14,8 +15,20 @@ import {
 
 const EMPTY_LIST = Object.freeze([]);
 
-const sortByCreation = recordsById =>
-  sortBy(Object.values(recordsById), ['createdAt', 'name']);
+// An unchanged collection yields the same lists, so their views do not render.
+const memoizeByCollection = deriveValue => {
+  const getValue = memoize(deriveValue);
+  getValue.cache = new WeakMap();
+  return getValue;
+};
+
+const sortByCreation = memoizeByCollection(recordsById =>
+  sortBy(Object.values(recordsById), ['createdAt', 'name']),
+);
+
+const groupEntriesByTarget = memoizeByCollection(entriesById =>
+  groupBy(sortBy(Object.values(entriesById), ['sortIndex', 'id']), 'targetId'),
+);
 
 /** A plan is what one light should hold, and how far it is from holding it. */
 const buildPlan = (light, saved, entriesByTargetId) => {
@@ -56,10 +69,7 @@ const buildPlan = (light, saved, entriesByTargetId) => {
 /** Derives the sorted lists, the indexes and the plans from the saved records. */
 export const buildHome = saved => {
   const lights = sortByCreation(saved.lights);
-  const entriesByTargetId = groupBy(
-    sortBy(Object.values(saved.schedules), ['sortIndex', 'id']),
-    'targetId',
-  );
+  const entriesByTargetId = groupEntriesByTarget(saved.schedules);
   return {
     saved,
     lights,

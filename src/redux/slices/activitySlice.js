@@ -1,7 +1,8 @@
-import {createSlice} from '@reduxjs/toolkit';
+import {createSlice, prepareAutoBatched} from '@reduxjs/toolkit';
 
 // The operations in progress, each as a set of ids. `pushingLightIds` is the
-// sync queue: one push at a time for each light.
+// sync queue: one push at a time for each light. Its actions come in bursts,
+// so they notify once a frame.
 export const activitySlice = createSlice({
   name: 'activity',
   initialState: {
@@ -10,13 +11,19 @@ export const activitySlice = createSlice({
     identifyingDeviceIds: {},
   },
   reducers: {
-    pushesStarted: (state, {payload: lightIds}) => {
-      for (const lightId of lightIds) {
-        state.pushingLightIds[lightId] = true;
-      }
+    pushesStarted: {
+      prepare: prepareAutoBatched(),
+      reducer: (state, {payload: lightIds}) => {
+        for (const lightId of lightIds) {
+          state.pushingLightIds[lightId] = true;
+        }
+      },
     },
-    pushEnded: (state, {payload: {lightId}}) => {
-      delete state.pushingLightIds[lightId];
+    pushEnded: {
+      prepare: prepareAutoBatched(),
+      reducer: (state, {payload: {lightId}}) => {
+        delete state.pushingLightIds[lightId];
+      },
     },
     removalStarted: (state, {payload: {lightId}}) => {
       state.removingLightIds[lightId] = true;

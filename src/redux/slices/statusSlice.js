@@ -1,4 +1,4 @@
-import {createSlice, original} from '@reduxjs/toolkit';
+import {createSlice, original, prepareAutoBatched} from '@reduxjs/toolkit';
 import mapValues from 'lodash/mapValues';
 import {applyReport, createStatus} from '../../domain/status';
 import {identifyEnded, identifyStarted, pushEnded} from './activitySlice';
@@ -14,20 +14,24 @@ const outdatePolls = (state, {payload: {lightId}}) => {
   }
 };
 
-// The status of each saved light, by id. See domain/status.js.
+// The status of each saved light, by id. See domain/status.js. The replies of
+// many lights arrive together, so their actions notify once a frame.
 export const statusSlice = createSlice({
   name: 'status',
   initialState: {},
   reducers: {
-    reportsReceived: (state, {payload: reports}) => {
-      const statuses = {...original(state)};
-      for (const report of reports) {
-        statuses[report.lightId] = applyReport(
-          statuses[report.lightId],
-          report,
-        );
-      }
-      return statuses;
+    reportsReceived: {
+      prepare: prepareAutoBatched(),
+      reducer: (state, {payload: reports}) => {
+        const statuses = {...original(state)};
+        for (const report of reports) {
+          statuses[report.lightId] = applyReport(
+            statuses[report.lightId],
+            report,
+          );
+        }
+        return statuses;
+      },
     },
     commandsStarted: (state, {payload: {commandId, commands}}) => {
       for (const {lightId, output} of commands) {
@@ -37,19 +41,22 @@ export const statusSlice = createSlice({
         status.revision += 1;
       }
     },
-    commandSettled: (state, {payload}) => {
-      const {lightId, commandId, acknowledgedOutput} = payload;
-      const status = state[lightId];
-      if (!status) {
-        return;
-      }
-      status.revision += 1;
-      if (acknowledgedOutput) {
-        status.output = acknowledgedOutput;
-      }
-      if (status.commandId === commandId) {
-        status.requestedOutput = null;
-      }
+    commandSettled: {
+      prepare: prepareAutoBatched(),
+      reducer: (state, {payload}) => {
+        const {lightId, commandId, acknowledgedOutput} = payload;
+        const status = state[lightId];
+        if (!status) {
+          return;
+        }
+        status.revision += 1;
+        if (acknowledgedOutput) {
+          status.output = acknowledgedOutput;
+        }
+        if (status.commandId === commandId) {
+          status.requestedOutput = null;
+        }
+      },
     },
   },
   extraReducers: builder =>

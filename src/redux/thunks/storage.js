@@ -29,6 +29,11 @@ const updateSyncStates = transaction => {
   }
 };
 
+const differsOnlyInSyncRecords = (snapshot, otherSnapshot) =>
+  Object.keys(snapshot).every(
+    name => name === 'syncRecords' || snapshot[name] === otherSnapshot[name],
+  );
+
 /**
  * Runs `applyChanges(transaction)` in one Realm transaction and copies the
  * result into the store. Returns null, or STORAGE_ERROR with nothing changed.
@@ -36,10 +41,16 @@ const updateSyncStates = transaction => {
 export const commitChanges =
   (applyChanges, {isSilent = false} = {}) =>
   (dispatch, getState, {realm}) => {
+    const {saved} = getState();
     let snapshot;
+    let isSyncProgress;
     try {
-      snapshot = runTransaction(realm, getState().saved, transaction => {
+      snapshot = runTransaction(realm, saved, transaction => {
         applyChanges(transaction);
+        isSyncProgress = differsOnlyInSyncRecords(
+          saved,
+          transaction.getSnapshot(),
+        );
         updateSyncStates(transaction);
       });
     } catch (error) {
@@ -49,6 +60,7 @@ export const commitChanges =
       }
       return STORAGE_ERROR;
     }
-    dispatch(snapshotChanged(snapshot));
+    // Each member of a zone acknowledges a push; one render covers them all.
+    dispatch(snapshotChanged(snapshot, {isBatched: isSyncProgress}));
     return null;
   };
