@@ -33,6 +33,7 @@ export const TargetCaption = ({targetId, summary}) => {
         connection === 'connecting' && formatConnection(summary, nowMs),
         ...describeMix(summary),
         nextChange && formatNextChange(nextChange, {isOn, uses24HourClock}),
+        mode === 'schedule' && !nextChange && 'Follows the schedules',
         mode === 'auto' && 'Follows the daylight',
       ]
     : [formatConnection(summary, nowMs)];

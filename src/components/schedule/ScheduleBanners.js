@@ -32,6 +32,11 @@ export const ScheduleBanners = ({targetId}) => {
     ? lights.filter(({id}) => home.plans[id].mode !== 'schedule')
     : [];
 
+  // Without the focus check, a double tap pushes the screen twice.
+  const openZoneSchedules = () =>
+    navigation.isFocused() &&
+    navigation.push('schedules', {targetId: sourceId});
+
   return (
     <>
       {sourceId !== targetId && (
@@ -41,7 +46,7 @@ export const ScheduleBanners = ({targetId}) => {
           message="This light follows its zone’s schedules. You can change them there."
           action={{
             label: 'Open zone schedules',
-            onPress: () => navigation.push('schedules', {targetId: sourceId}),
+            onPress: openZoneSchedules,
           }}
         />
       )}
