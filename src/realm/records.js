@@ -83,7 +83,14 @@ const createTransaction = (realm, initialSnapshot) => {
  */
 export const runTransaction = (realm, snapshot, applyChanges) => {
   const transaction = createTransaction(realm, snapshot);
-  realm.write(() => applyChanges(transaction));
+  try {
+    realm.write(() => applyChanges(transaction));
+  } finally {
+    // Realm does not cancel a transaction whose commit throws.
+    if (realm.isInTransaction) {
+      realm.cancelTransaction();
+    }
+  }
   return transaction.getSnapshot();
 };
 
