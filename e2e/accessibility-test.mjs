@@ -17,9 +17,6 @@ const AXE_OPTIONS = {
   },
 };
 
-// The time picker, the only native modal, belongs to react-native-paper-dates.
-const AXE_CONTEXT = {exclude: ['[aria-modal]']};
-
 const CONTROL_SELECTOR = ['button', 'checkbox', 'menuitem', 'radio', 'slider']
   .map(role => `[role=${role}]`)
   .join();
@@ -41,9 +38,8 @@ after(() => preview?.stopPreview());
 
 const findViolations = async () => {
   const violations = await page.evaluate(
-    async ([context, options]) =>
-      (await window.axe.run(context, options)).violations,
-    [AXE_CONTEXT, AXE_OPTIONS],
+    async options => (await window.axe.run(options)).violations,
+    AXE_OPTIONS,
   );
   return violations
     .filter(({impact}) => FAILING_IMPACTS.includes(impact))
@@ -58,8 +54,7 @@ const findSmallTargets = () =>
       elements
         .filter(
           element =>
-            element.checkVisibility() &&
-            !element.closest('[aria-hidden=true], [aria-modal]'),
+            element.checkVisibility() && !element.closest('[aria-hidden=true]'),
         )
         .filter(
           element =>

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {getControl, pressButton} from './support/controls.mjs';
 import {openApp} from './support/index.mjs';
 
 const MEMBER_NAMES = ['Desk lamp', 'Porch'];
@@ -9,11 +10,6 @@ const QUICK_SETUP_SCHEDULES = [
   {days: 0b1100000, start: 540, end: 660, brightness: 70, enabled: true},
 ];
 
-const getControl = (page, role, name) =>
-  page.getByRole(role, {name, exact: true});
-
-const pressButton = (page, name) => getControl(page, 'button', name).click();
-
 /** Taps the button `name`, and waits for the screen titled `title`. */
 const openScreen = async (page, name, title) => {
   await pressButton(page, name);
@@ -22,13 +18,10 @@ const openScreen = async (page, name, title) => {
 
 const pickTime = async (page, fieldName, time) => {
   await pressButton(page, new RegExp(`^${fieldName},`));
-  await pressButton(page, 'toggle keyboard');
-  for (const [index, digits] of time.split(':').entries()) {
-    const input = page.getByPlaceholder('00').nth(index);
-    // Focus reformats the value, which would undo the selection of `fill`.
-    await input.click();
-    await input.fill(digits);
-  }
+  await pressButton(page, 'Type the time');
+  const [hourText, minuteText] = time.split(':');
+  await page.getByLabel('Hour', {exact: true}).fill(hourText);
+  await page.getByLabel('Minute', {exact: true}).fill(minuteText);
   await pressButton(page, 'OK');
   await getControl(page, 'button', `${fieldName}, ${time}`).waitFor();
 };
@@ -96,4 +89,23 @@ test('times set in the picker are saved, and an overlap is rejected', async () =
   assert.deepEqual((await getLight('Desk lamp')).schedules, [
     {days: 1, start: 1050, end: 1305, brightness: 70, enabled: true},
   ]);
+});
+
+test('the clock face tells 12 AM from 12 PM', async () => {
+  const {page, simulator, restartApp} = await openApp({scenario: 'single'});
+  await simulator.updatePhone({uses24HourClock: false});
+  await restartApp();
+  await openScreen(page, /^Desk lamp,/, 'Desk lamp');
+  await openScreen(page, /Schedules/, 'Schedules');
+  await openScreen(page, 'Add', 'New schedule');
+  await pressButton(page, /^Start,/);
+
+  await page.getByText('AM', {exact: true}).click();
+  await page.getByText('12', {exact: true}).click({force: true});
+  await pressButton(page, 'OK');
+
+  assert.equal(
+    await getControl(page, 'button', /^Start,/).getAttribute('aria-label'),
+    'Start, 12:00 AM',
+  );
 });

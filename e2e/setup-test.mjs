@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {pressButton} from './support/controls.mjs';
 import {openApp} from './support/index.mjs';
 
 const WIDE_VIEWPORT = {width: 1280, height: 900};
@@ -7,9 +8,6 @@ const WIDE_VIEWPORT = {width: 1280, height: 900};
 const OFFLINE_TIMEOUT_MS = 60000;
 
 // `root` is the page or, in a wide window, the frame that holds the app.
-const pressButton = (root, name) =>
-  root.getByRole('button', {name, exact: true}).click();
-
 const addLight = async (root, password) => {
   await pressButton(root, 'Add light');
   await pressButton(root, /Strong signal/);

@@ -1,13 +1,11 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {pressButton} from './support/controls.mjs';
 import {openApp} from './support/index.mjs';
 
 // No schedule of the home scenario starts or ends for hours after this time.
 const WEDNESDAY_NOON = 2 * 1440 + 12 * 60;
 const SLOW_STEP = {timeout: 120000};
-
-const pressButton = (page, name) =>
-  page.getByRole('button', {name, exact: true}).click();
 
 const chooseMenuItem = async (page, name) => {
   await pressButton(page, 'More options');

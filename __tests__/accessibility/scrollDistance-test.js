@@ -1,4 +1,4 @@
-import {getScrollDistance} from '../../src/components/common/useScrollArea';
+import {getScrollDistance} from '../../src/hooks/useScrollArea';
 
 const VIEWPORT = {top: 100, bottom: 500};
 

@@ -163,3 +163,14 @@ describe('with a 12-hour clock', () => {
     expect(app.getLight(LIGHT_NAME).schedules).toMatchObject([{start: minute}]);
   });
 });
+
+test('a typed hour that does not exist gets a message and stays typed', async () => {
+  await launchLight({schedules: [MONDAY_EVENING]});
+  await openSchedules();
+  await openEntry(1);
+
+  await pickTime('Start', '25:00');
+
+  expect(screen.getByText('Enter an hour from 0 to 23.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Hour')).toHaveDisplayValue('25');
+});

@@ -56,12 +56,10 @@ export const dragSlider = async (values, intervalMs = 50) => {
 /** Sets the time field `name` to `time` ("21:00") in the time picker. */
 export const pickTime = async (name, time) => {
   await pressButton(new RegExp(`^${name},`));
-  await pressButton('toggle keyboard');
-  time
-    .split(':')
-    .forEach((text, index) =>
-      fireEvent.changeText(screen.getAllByPlaceholderText('00')[index], text),
-    );
+  await pressButton('Type the time');
+  const [hourText, minuteText] = time.split(':');
+  typeText('Hour', hourText);
+  typeText('Minute', minuteText);
   await pressButton('OK');
 };
 

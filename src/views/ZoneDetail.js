@@ -41,7 +41,7 @@ export const ZoneDetail = ({navigation, route}) => {
   return (
     <Screen
       title={name}
-      subtitle={formatCount(lightIds.length, 'light')}
+      subtitle={hasLights && formatCount(lightIds.length, 'light')}
       actions={
         <IconButton
           icon="pencil-outline"

@@ -4,6 +4,7 @@ import {
   openCard,
   press,
   SINGLE,
+  typeText,
   updateDevices,
   waitForText,
 } from './defineState.mjs';
@@ -13,6 +14,12 @@ const openAutoMode = name => [openCard(name), press(/^Auto mode/)];
 const openZoneSchedules = openSchedules('Living room');
 const openLampSchedules = openSchedules('Desk lamp');
 const openPicker = [...openLampSchedules, press('Add'), press(/^Start,/)];
+// A narrow window has no clock face, and so no button to leave it.
+const showTypedTime = async actions => {
+  if (actions.page.viewportSize().width > 320) {
+    await actions.press('Type the time');
+  }
+};
 const withLamp = lamp => ({home: {lights: [{name: 'Desk lamp', ...lamp}]}});
 const with12HourClock = launch => ({
   ...launch,
@@ -41,7 +48,7 @@ export const AUTOMATION_STATES = [
     ...openLampSchedules,
     updateDevices({httpStatus: 500, isBleWriteRefused: true}),
     press('Entry 1 enabled', 'switch'),
-    waitForText('didn’t accept it'),
+    waitForText('didn’t accept the change'),
   ),
   defineState(
     'schedules-undo-toast',
@@ -74,6 +81,14 @@ export const AUTOMATION_STATES = [
   ),
   defineState('time-picker', SINGLE, ...openPicker),
   defineState('time-picker-12-hour', with12HourClock(SINGLE), ...openPicker),
+  defineState(
+    'time-picker-typed-error',
+    with12HourClock(SINGLE),
+    ...openPicker,
+    showTypedTime,
+    typeText('Hour', '18'),
+    press('OK'),
+  ),
   defineState(
     'quick-setup',
     SINGLE,

@@ -7,7 +7,9 @@ import {
   press,
   scrollToText,
   SINGLE,
+  skipUntilText,
   typeText,
+  updateDevices,
   waitForText,
 } from './defineState.mjs';
 
@@ -32,6 +34,13 @@ export const CONTROL_STATES = [
     waitForText('Undo'),
   ),
   defineState('attention', HOME, openAttention),
+  defineState(
+    'attention-resolved',
+    HOME,
+    openAttention,
+    updateDevices({isWifiReachable: true}),
+    skipUntilText('All good'),
+  ),
   defineState(
     'light',
     {
@@ -83,6 +92,15 @@ export const CONTROL_STATES = [
     press('Delete zone'),
   ),
   defineState('scenes', HOME, press('Edit scenes')),
+  defineState(
+    'scenes-empty',
+    {home: {lights: [{}], scenes: [{name: 'Reading'}]}},
+    press('Edit scenes'),
+    press(/^Reading/),
+    press('Delete scene'),
+    press('Delete'),
+    waitForText('No scenes yet'),
+  ),
   defineState('scene-edit', HOME, press('Edit scenes'), press(/^Reading/)),
   defineState('scene-error', SINGLE, press('New scene'), press('Save')),
   defineState('settings', SINGLE, press('Settings')),

@@ -14,6 +14,10 @@ export const typeText =
   (label, text) =>
   ({page}) =>
     page.getByRole('textbox', {name: label, exact: true}).fill(text);
+export const typeCorrectPassword = async actions => {
+  const {password} = await actions.simulator.getAccessPoint();
+  await typeText('Password', password)(actions);
+};
 export const waitForText =
   text =>
   ({page}) =>
@@ -37,4 +41,3 @@ export const updateDevices =
 export const EMPTY = {scenario: 'empty'};
 export const SINGLE = {scenario: 'single'};
 export const HOME = {scenario: 'home'};
-export const PASSWORD = 'dusk-till-dawn';

@@ -4,7 +4,7 @@ import {
   EMPTY,
   HOME,
   openCard,
-  PASSWORD,
+  typeCorrectPassword,
   press,
   SINGLE,
   skipUntilText,
@@ -21,10 +21,15 @@ const sendPassword = password => [
 ];
 const openName = [
   ...openWifi,
-  ...sendPassword(PASSWORD),
+  typeCorrectPassword,
+  press('Send'),
   skipUntilText('Name your light'),
 ];
 const openChangeWifi = [press('Settings'), press(/^Change Wi-Fi/)];
+const holdPermissionPrompt = ({page}) =>
+  page.evaluate(() => {
+    window.simulator.phone.requestPermission = () => new Promise(() => {});
+  });
 const withPhone = phone => ({...EMPTY, phone});
 
 export const SETUP_STATES = [
@@ -60,6 +65,19 @@ export const SETUP_STATES = [
     waitForText('Bluetooth isn’t allowed'),
   ),
   defineState(
+    'scan-permission',
+    EMPTY,
+    holdPermissionPrompt,
+    openScan,
+    waitForText('Allow Bluetooth'),
+  ),
+  defineState(
+    'scan-bluetooth-unresponsive',
+    withPhone({bluetoothState: 'Resetting'}),
+    openScan,
+    skipUntilText('isn’t responding'),
+  ),
+  defineState(
     'scan-unsupported',
     withPhone({bluetoothState: 'Unsupported'}),
     openScan,
@@ -77,7 +95,8 @@ export const SETUP_STATES = [
     EMPTY,
     updateDevices({joinResponse: 'silent'}),
     ...openWifi,
-    ...sendPassword(PASSWORD),
+    typeCorrectPassword,
+    press('Send'),
     waitForText('Joining'),
     ({page}) => page.clock.fastForward(12000),
   ),
@@ -109,7 +128,7 @@ export const SETUP_STATES = [
     HOME,
     updateDevices({joinResponse: 'silent'}),
     ...openChangeWifi,
-    typeText('Password', PASSWORD),
+    typeCorrectPassword,
     press(/^Send to/),
     waitForText('Joining'),
   ),
@@ -117,7 +136,7 @@ export const SETUP_STATES = [
     'change-wifi-done',
     SINGLE,
     ...openChangeWifi,
-    typeText('Password', PASSWORD),
+    typeCorrectPassword,
     press(/^Send to/),
     skipUntilText('1 of 1 joined'),
   ),

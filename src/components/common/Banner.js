@@ -4,7 +4,7 @@ import {AppButton} from './AppButton';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
 import {ScrollTarget} from './ScrollTarget';
-import {useAnnouncement} from './useAnnouncement';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 
 /**
  * Explains the state of a screen. `action` holds AppButton props. An error is

@@ -1,10 +1,8 @@
 import {useEffect} from 'react';
-import {Keyboard, ScrollView} from 'react-native';
-import {Dialog, Portal} from 'react-native-paper';
-import {useTheme} from '../../hooks/useTheme';
+import {Keyboard} from 'react-native';
 import {AppButton} from './AppButton';
+import {AppDialog} from './AppDialog';
 import {AppText} from './AppText';
-import {useModalLayer} from './useModalLayer';
 
 export const ConfirmationDialog = ({
   isVisible,
@@ -17,44 +15,37 @@ export const ConfirmationDialog = ({
   onConfirm,
   onCancel,
 }) => {
-  const {tw} = useTheme();
-  useModalLayer(isVisible);
-
   useEffect(() => {
     if (isVisible) {
       Keyboard.dismiss();
     }
   }, [isVisible]);
 
+  const actions = (
+    <>
+      <AppButton
+        variant="text"
+        label={cancelLabel}
+        isDisabled={isBusy}
+        onPress={onCancel}
+      />
+      <AppButton
+        variant="text"
+        label={confirmLabel}
+        isDestructive={isDestructive}
+        isBusy={isBusy}
+        onPress={onConfirm}
+      />
+    </>
+  );
+
   return isVisible ? (
-    <Portal>
-      <Dialog
-        visible
-        dismissable={!isBusy}
-        onDismiss={onCancel}
-        style={tw`max-h-[90%] rounded-3xl`}>
-        <ScrollView contentContainerStyle={tw`gap-3 px-6 pb-3`}>
-          <AppText role="heading" variant="header">
-            {title}
-          </AppText>
-          <AppText color="onSurfaceVariant">{message}</AppText>
-        </ScrollView>
-        <Dialog.Actions style={tw`flex-wrap px-4 pb-3`}>
-          <AppButton
-            variant="text"
-            label={cancelLabel}
-            isDisabled={isBusy}
-            onPress={onCancel}
-          />
-          <AppButton
-            variant="text"
-            label={confirmLabel}
-            isDestructive={isDestructive}
-            isBusy={isBusy}
-            onPress={onConfirm}
-          />
-        </Dialog.Actions>
-      </Dialog>
-    </Portal>
+    <AppDialog
+      title={title}
+      actions={actions}
+      isDismissable={!isBusy}
+      onDismiss={onCancel}>
+      <AppText color="onSurfaceVariant">{message}</AppText>
+    </AppDialog>
   ) : null;
 };

@@ -1,7 +1,7 @@
 import {useTheme} from '../../hooks/useTheme';
 import {ScrollTarget} from './ScrollTarget';
 import {StatusText} from './StatusText';
-import {useAnnouncement} from './useAnnouncement';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 
 /** Shows, announces and scrolls to `message`, if there is one. */
 export const FieldError = ({message}) => {

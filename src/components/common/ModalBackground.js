@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {View} from 'react-native';
 import {useTheme} from '../../hooks/useTheme';
-import {ModalCountContext} from './useModalLayer';
+import {ModalCountContext} from '../../hooks/useModalLayer';
 
 /**
  * The content behind dialogs and menus. Paper draws those in a portal and leaves

@@ -4,7 +4,7 @@ import {FlatList, KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useTheme} from '../../hooks/useTheme';
 import {Header} from './Header';
-import {ScrollAreaContext, useScrollArea} from './useScrollArea';
+import {ScrollAreaContext, useScrollArea} from '../../hooks/useScrollArea';
 
 const PADDING = 16;
 

@@ -1,6 +1,6 @@
 import {useContext, useEffect, useRef, useState} from 'react';
 import {View} from 'react-native';
-import {ScrollAreaContext} from './useScrollArea';
+import {ScrollAreaContext} from '../../hooks/useScrollArea';
 
 /**
  * Scrolls its children into the Screen's view when it becomes active, and again

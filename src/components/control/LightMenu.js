@@ -9,7 +9,7 @@ import {resendSettings} from '../../redux/thunks/sync';
 import {Icon} from '../common/Icon';
 import {IconButton} from '../common/IconButton';
 import {showToast} from '../common/showToast';
-import {useModalLayer} from '../common/useModalLayer';
+import {useModalLayer} from '../../hooks/useModalLayer';
 
 const renderDestructiveIcon = name => () => <Icon name={name} color="error" />;
 

@@ -37,7 +37,7 @@ export const SyncStatus = ({targetId, entry, resource, syncedText, style}) => {
         <StatusText
           icon="alert-circle"
           color="error"
-          text={`Failed · ${formatNames(failedLights)} didn’t accept it`}
+          text={`Failed · ${formatNames(failedLights)} didn’t accept the change`}
           style={tw`min-w-[66%] flex-1`}
         />
         <AppButton

@@ -8,7 +8,7 @@ import {AppText} from '../common/AppText';
 import {Card} from '../common/Card';
 import {Icon} from '../common/Icon';
 import {ScrollTarget} from '../common/ScrollTarget';
-import {useAnnouncement} from '../common/useAnnouncement';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {LevelBar} from '../control/LevelBar';
 
 const STATES = ['connecting', 'sending', 'joining', 'done'];
