@@ -19,11 +19,13 @@ export const launchProcess = ({simulator, realm, fetch, isStorageFull}) => {
         throw new Error(STORAGE_FAULT_MESSAGE);
       }
     });
+  const getMember = name =>
+    typeof realm[name] === 'function' ? realm[name].bind(realm) : realm[name];
   const processRealm = new Proxy(realm, {
     get: (_, name) =>
       name === 'write'
         ? applyChanges => signal.aborted || writeRealm(applyChanges)
-        : realm[name].bind(realm),
+        : getMember(name),
   });
   const services = createSimulatedServices(simulator, {
     fetch: (url, options) =>

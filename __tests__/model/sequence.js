@@ -89,8 +89,7 @@ const verifyRecovery = async world => {
   world.simulator.updatePhone({isActive: false});
   await advanceTime(world, SUSPENSION_MS);
   assertDisconnected(world);
-  // An unused scan runs on until Android would allow the next one to start.
-  await waitUntilPassing(world, [assertNoScanOrTimer]);
+  assertNoScanOrTimer(world);
   assertStoreMatchesRealm(world);
 };
 

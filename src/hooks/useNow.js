@@ -1,11 +1,14 @@
 import {useEffect, useReducer} from 'react';
 
-const DEFAULT_INTERVAL_MS = 15000;
+export const CLOCK_INTERVAL_MS = 15000;
 
-/** Returns the current time, and renders again every `intervalMs`. */
-export const useNow = (intervalMs = DEFAULT_INTERVAL_MS) => {
+/** Returns the current time, and renders again every `intervalMs` unless null. */
+export const useNow = (intervalMs = CLOCK_INTERVAL_MS) => {
   const [, requestRender] = useReducer(count => count + 1, 0);
   useEffect(() => {
+    if (intervalMs === null) {
+      return;
+    }
     const timer = setInterval(requestRender, intervalMs);
     return () => clearInterval(timer);
   }, [intervalMs]);

@@ -23,10 +23,11 @@ const watchStore = (store, selectValue, onChange) => {
 
 const watchNetwork = (store, {network, lightTransport, poller}) =>
   network.subscribeToNetworkType(networkType => {
-    const hasTypeChanged = networkType !== store.getState().phone.networkType;
+    const previousType = store.getState().phone.networkType;
     lightTransport.setLocalNetwork(hasLocalNetwork(networkType));
     store.dispatch(phoneChanged({networkType}));
-    if (hasTypeChanged) {
+    // The first type starts the polls by itself.
+    if (previousType !== null && previousType !== networkType) {
       poller.pollLights();
     }
   });
@@ -41,6 +42,7 @@ const watchActivity = (store, {appState, lightTransport}) =>
     } else {
       store.dispatch(persistStatuses());
     }
+    lightTransport.setForeground(isActive);
     store.dispatch(phoneChanged({isActive}));
   });
 

@@ -86,10 +86,20 @@ export const createPoller = ({dispatch, getState, lightTransport}) => {
     }
   };
 
+  // A poll in flight started too early to see what prompted the new one.
+  const pollAgain = async loop => {
+    if (loop.activePoll) {
+      await loop.activePoll;
+    }
+    if (isCurrent(loop)) {
+      await startPoll(loop);
+    }
+  };
+
   /** Polls now, and resolves once the results are in the store. */
   const pollLights = async (lightIds = [...loops.keys()]) => {
     await Promise.all(
-      lightIds.filter(id => loops.has(id)).map(id => startPoll(loops.get(id))),
+      lightIds.filter(id => loops.has(id)).map(id => pollAgain(loops.get(id))),
     );
     reportBuffer.flushReports();
   };

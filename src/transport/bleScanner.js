@@ -26,6 +26,7 @@ export const createBleScanner = adapter => {
   let isScanning = false;
   let startTimer = null;
   let stopTimer = null;
+  let isKeepingIdle = true;
 
   /** Returns 0, or the time until Android accepts another start. */
   const getStartDelayMs = () => {
@@ -67,11 +68,6 @@ export const createBleScanner = adapter => {
       handleError(error);
       return;
     }
-    if (listeners.size === 0) {
-      // `stopTimer` does not fire while an Android app is in the background.
-      updateScan();
-      return;
-    }
     emitEvent(listeners, {
       type: 'advertisement',
       deviceId: device.id,
@@ -97,7 +93,7 @@ export const createBleScanner = adapter => {
   };
 
   const stopWhenRestartable = () => {
-    const delayMs = isScanning ? getStartDelayMs() : 0;
+    const delayMs = isScanning && isKeepingIdle ? getStartDelayMs() : 0;
     if (delayMs > 0) {
       stopTimer = setTimeout(stopScan, delayMs);
     } else {
@@ -125,6 +121,12 @@ export const createBleScanner = adapter => {
     };
   };
 
+  /** Set it to false while timers may not fire, as in Android's background. */
+  const setKeepingIdle = value => {
+    isKeepingIdle = value;
+    updateScan();
+  };
+
   /** Stops a scan that has no subscriber, regardless of the start limit. */
   const stopIdleScan = () => {
     if (listeners.size === 0) {
@@ -134,5 +136,10 @@ export const createBleScanner = adapter => {
 
   adapter.subscribeToReadiness(updateScan);
 
-  return {subscribeToScan, stopIdleScan, isScanning: () => isScanning};
+  return {
+    setKeepingIdle,
+    subscribeToScan,
+    stopIdleScan,
+    isScanning: () => isScanning,
+  };
 };

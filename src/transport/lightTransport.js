@@ -114,6 +114,9 @@ export const createLightTransport = ({createBleManager, fetch}) => {
       scanner.stopIdleScan();
     },
 
+    /** In the background, a scan stops as soon as nothing uses it. */
+    setForeground: scanner.setKeepingIdle,
+
     /** Call on every network event: addresses are verified again after it. */
     setLocalNetwork: isLocal => {
       network = {isLocal, revision: network.revision + 1};

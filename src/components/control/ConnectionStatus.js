@@ -1,6 +1,6 @@
 import {View} from 'react-native';
 import {formatConnection} from '../../domain/format';
-import {useNow} from '../../hooks/useNow';
+import {CLOCK_INTERVAL_MS, useNow} from '../../hooks/useNow';
 import {useTheme} from '../../hooks/useTheme';
 import {AppText} from '../common/AppText';
 
@@ -14,7 +14,9 @@ const DOT_STYLES = {
 /** The status dot with its text. `details` follow the connection. */
 export const ConnectionStatus = ({summary, details = [], style}) => {
   const {tw} = useTheme();
-  const text = [formatConnection(summary, useNow()), ...details]
+  const hasElapsedTime = summary.offlineLastSeenAt !== null;
+  const nowMs = useNow(hasElapsedTime ? CLOCK_INTERVAL_MS : null);
+  const text = [formatConnection(summary, nowMs), ...details]
     .filter(Boolean)
     .join(' · ');
   return (
