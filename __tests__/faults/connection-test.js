@@ -80,6 +80,18 @@ describe('with the router down and 25 lights in range', () => {
     );
   });
 
+  test('a light that has just left the range fails no other command', async () => {
+    const app = await launchWithoutRouter();
+    await app.updateLight('Light 1', {isBleReachable: false});
+
+    await switchAllOff();
+    await advanceTime(POLL_MS);
+
+    expect(app.simulator.getDevices().filter(({on}) => on)).toEqual([
+      app.getLight('Light 1'),
+    ]);
+  });
+
   test('one scan and three connections serve them all', async () => {
     const {simulator} = await launchWithoutRouter();
 

@@ -6,7 +6,8 @@ import {LIGHT_SERVICE_UUID, STATUS_UUID} from './gatt';
 import {encodeJson, parseStatusNotification} from './messages';
 
 const CONNECT_TIMEOUT_MS = 5000;
-// Covers a connection retry, the MTU request and service discovery.
+// Covers two attempts ahead in the queue or a retry, then the MTU request and
+// service discovery.
 const OPEN_TIMEOUT_MS = 12000;
 const WRITE_TIMEOUT_MS = 4000;
 const CLOSE_TIMEOUT_MS = 2000;
@@ -36,8 +37,15 @@ const isRefusal = ({errorCode, androidErrorCode, iosErrorCode}) =>
  * One connection to one light, opened at most once. `onStatus` receives each
  * parsed `status` notification. `onClose` is called once, with {released,
  * wasHealthy}; `released` resolves when the phone has released the connection.
+ * `attemptQueue` runs the connection attempts of all lights.
  */
-export const createBleConnection = ({manager, deviceId, onStatus, onClose}) => {
+export const createBleConnection = ({
+  manager,
+  attemptQueue,
+  deviceId,
+  onStatus,
+  onClose,
+}) => {
   const subscriptions = [];
   let phase = 'new';
 
@@ -64,7 +72,10 @@ export const createBleConnection = ({manager, deviceId, onStatus, onClose}) => {
   };
 
   const connectDevice = () =>
-    manager.connectToDevice(deviceId, {timeout: CONNECT_TIMEOUT_MS});
+    attemptQueue.add(() => {
+      assertNotClosed();
+      return manager.connectToDevice(deviceId, {timeout: CONNECT_TIMEOUT_MS});
+    });
 
   // A first connection often fails with GATT 133, reported as a disconnection.
   const connectWithRetry = () =>
@@ -72,7 +83,6 @@ export const createBleConnection = ({manager, deviceId, onStatus, onClose}) => {
       if (error.errorCode !== DEVICE_DISCONNECTED) {
         throw error;
       }
-      assertNotClosed();
       return connectDevice();
     });
 

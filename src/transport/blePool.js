@@ -14,6 +14,9 @@ const IDLE_TIMEOUT_MS = 15000;
  */
 export const createBlePool = adapter => {
   const taskQueue = new PQueue({concurrency: MAX_CONNECTION_COUNT});
+  // Android runs one attempt at a time and counts the wait against its timeout,
+  // so an attempt behind an absent light would expire before it starts.
+  const attemptQueue = new PQueue({concurrency: 1});
   // Ordered from least to most recently used.
   const entries = new Map();
   const listeners = new Set();
@@ -31,6 +34,7 @@ export const createBlePool = adapter => {
     const entry = {taskCount: 0, idleTimer: null};
     entry.connection = createBleConnection({
       manager: adapter.getManager(),
+      attemptQueue,
       deviceId,
       onStatus: status =>
         emitEvent(listeners, {type: 'status', deviceId, status}),
