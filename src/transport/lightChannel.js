@@ -45,14 +45,25 @@ export const createLightChannel = ({light, wifi, ble, signal}) => {
   const writeOverWifi = message =>
     runOverWifi(() => wifi.writeMessage(message));
 
-  const writeOverBluetooth = async message => {
+  const readOverWifi = () => {
+    activeRead ??= runOverWifi(wifi.readState).finally(() => {
+      activeRead = null;
+    });
+    return activeRead;
+  };
+
+  const requireAdvertisement = async abortSignal => {
     const isInRange = await presence.waitUntilInRange(deviceId, {
       timeoutMs: ADVERTISEMENT_TIMEOUT_MS,
-      signal,
+      signal: abortSignal,
     });
     if (!isInRange) {
       throw createUnreachableError(`deviceId=${deviceId} is not advertising`);
     }
+  };
+
+  const writeOverBluetooth = async message => {
+    await requireAdvertisement(signal);
     await pool.runWithConnection(
       deviceId,
       connection => connection.writeJson(COMMAND_UUID, message.body),
@@ -60,20 +71,47 @@ export const createLightChannel = ({light, wifi, ble, signal}) => {
     );
   };
 
-  /** Calls `getMessage` as late as possible, so that it can be the newest. */
-  const deliverMessage = async getMessage => {
+  /** Resolves true once Wi-Fi answers or the light advertises, else false. */
+  const probeTransports = async () => {
+    const controller = new AbortController();
+    const abortProbe = () => controller.abort();
+    signal.addEventListener('abort', abortProbe);
+    const isReachable = await Promise.any([
+      readOverWifi(),
+      requireAdvertisement(controller.signal),
+    ]).then(
+      () => true,
+      () => false,
+    );
+    signal.removeEventListener('abort', abortProbe);
+    abortProbe();
+    return isReachable;
+  };
+
+  /**
+   * Calls `getMessage` as late as possible, so that it can be the newest. A
+   * message for which `isReplaced()` is true gets no second attempt.
+   */
+  const deliverMessage = async (getMessage, isReplaced = () => false) => {
     // The poll in flight holds the HTTP slot, and tells whether Wi-Fi answers.
     if (activeRead && !isWifiFailing) {
       await activeRead.catch(noop);
     }
+    const isReachable =
+      !isWifiFailing ||
+      isOnBluetooth() ||
+      (!signal.aborted && (await probeTransports()));
     const message = getMessage();
+    if (!isReachable) {
+      throw createUnreachableError(`deviceId=${deviceId} has no transport`);
+    }
     const [writePreferred, writeFallback] = isWifiFailing
       ? [writeOverBluetooth, writeOverWifi]
       : [writeOverWifi, writeOverBluetooth];
     try {
       await writePreferred(message);
     } catch (error) {
-      if (error.reason === 'refused') {
+      if (error.reason === 'refused' || isReplaced()) {
         throw error;
       }
       await writeFallback(message);
@@ -99,7 +137,7 @@ export const createLightChannel = ({light, wifi, ble, signal}) => {
     if (!waitingCommand) {
       waitingCommand = command;
       command.delivery = writeQueue.add(
-        () => deliverMessage(takeWaitingMessage),
+        () => deliverMessage(takeWaitingMessage, () => waitingCommand !== null),
         {priority: 1},
       );
     }
@@ -107,17 +145,24 @@ export const createLightChannel = ({light, wifi, ble, signal}) => {
     return {isSuperseded: command.state !== state};
   };
 
-  /** Resolves with {connection, state}. Bluetooth has no read: `state` is null. */
-  const readState = async () => {
-    // A poll yields to writes for as long as the light acknowledges them.
+  /**
+   * Yields to writes for as long as the light acknowledges them. If one times
+   * out, the read fails with it, so that the wait does not delay "offline".
+   */
+  const readAfterWrites = async () => {
     while (writeQueue.pending > 0 && wifi.isVerified() && !signal.aborted) {
       await waitForDelay(POLL_DEFERRAL_MS, signal);
+      if (isWifiFailing) {
+        throw createUnreachableError(`A write to deviceId=${deviceId} failed`);
+      }
     }
-    activeRead ??= runOverWifi(wifi.readState).finally(() => {
-      activeRead = null;
-    });
+    return readOverWifi();
+  };
+
+  /** Resolves with {connection, state}. Bluetooth has no read: `state` is null. */
+  const readState = async () => {
     try {
-      return {connection: 'wifi', state: await activeRead};
+      return {connection: 'wifi', state: await readAfterWrites()};
     } catch (error) {
       if (signal.aborted || !isOnBluetooth()) {
         throw error;
