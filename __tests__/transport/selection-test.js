@@ -44,6 +44,15 @@ describe('a poll', () => {
     await expect(pollLight()).rejects.toMatchObject(UNREACHABLE);
   });
 
+  test('fails while a connection attempt to an absent light is pending', async () => {
+    const {transport, light, pollLight, updateLight} =
+      await createBluetoothTransport();
+    updateLight({isBleReachable: false});
+    trackPromise(transport.setState(light, toState(80)));
+
+    await expect(pollLight()).rejects.toMatchObject(UNREACHABLE);
+  });
+
   test('ignores an old advertisement after the clock is set back', async () => {
     const {pollLight, updateLight} = await createBluetoothTransport();
     updateLight({isBleReachable: false});

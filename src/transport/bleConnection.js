@@ -101,13 +101,14 @@ export const createBleConnection = ({
 
   const runOpenSteps = async () => {
     assertNotClosed();
-    phase = 'opening';
+    phase = 'connecting';
     await connectWithRetry();
     if (phase === 'closed') {
       // The cancellation reached the phone before this connection attempt.
       await manager.cancelDeviceConnection(deviceId);
     }
     assertNotClosed();
+    phase = 'discovering';
     subscriptions.push(
       manager.onDeviceDisconnected(deviceId, closeAfterFailure),
     );
@@ -171,6 +172,7 @@ export const createBleConnection = ({
     openConnection,
     closeConnection,
     writeJson,
+    isConnected: () => phase === 'discovering' || phase === 'open',
     isOpen: () => phase === 'open',
   };
 };

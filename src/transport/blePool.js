@@ -113,7 +113,8 @@ export const createBlePool = adapter => {
   return {
     runWithConnection,
     setKeepingIdle,
-    hasConnection: deviceId => entries.has(deviceId),
+    isConnected: deviceId =>
+      entries.get(deviceId)?.connection.isConnected() ?? false,
     closeConnection: deviceId =>
       entries.get(deviceId)?.connection.closeConnection(),
     subscribeToEvents: listener => addListener(listeners, listener),

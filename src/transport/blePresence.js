@@ -46,7 +46,7 @@ export const createBlePresence = ({adapter, scanner, pool}) => {
 
   const isInRange = deviceId =>
     adapter.isReady() &&
-    (pool.hasConnection(deviceId) ||
+    (pool.isConnected(deviceId) ||
       isRecent(seenTimestamps.get(deviceId), ADVERTISEMENT_LIFETIME_MS));
 
   /** Resolves true once `deviceId` is in range, or false after `timeoutMs`. */
