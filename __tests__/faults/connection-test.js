@@ -35,6 +35,19 @@ test('returning from ten minutes in the background never shows offline', async (
   expect(await recordValues(isShownOffline, POLL_MS)).toEqual([false]);
 });
 
+test('a light on Bluetooth stays online through six returns from the background', async () => {
+  const app = await openDeskLamp({device: {isWifiReachable: false}});
+
+  for (let count = 0; count < 6; count += 1) {
+    await app.updatePhone({isActive: false});
+    await advanceTime(1000);
+    await app.updatePhone({isActive: true});
+    await advanceTime(1000);
+  }
+
+  expect(await recordValues(isShownOffline, 2 * POLL_MS)).toEqual([false]);
+});
+
 test('Light detail shows offline and online again without navigation', async () => {
   const app = await openDeskLamp(WIFI_ONLY);
 

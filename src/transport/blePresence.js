@@ -44,10 +44,14 @@ export const createBlePresence = ({adapter, scanner, pool}) => {
     updateSubscription();
   };
 
+  // An advertisement does not expire while the start limit prevents a scan.
   const isInRange = deviceId =>
     adapter.isReady() &&
     (pool.isConnected(deviceId) ||
-      isRecent(seenTimestamps.get(deviceId), ADVERTISEMENT_LIFETIME_MS));
+      isRecent(
+        seenTimestamps.get(deviceId),
+        ADVERTISEMENT_LIFETIME_MS + scanner.getBlockedDurationMs(),
+      ));
 
   /** Resolves true once `deviceId` is in range, or false after `timeoutMs`. */
   const waitUntilInRange = async (deviceId, {timeoutMs, signal}) => {

@@ -27,6 +27,7 @@ export const createBleScanner = adapter => {
   let startTimer = null;
   let stopTimer = null;
   let isKeepingIdle = true;
+  let stoppedAtMs = 0;
 
   /** Returns 0, or the time until Android accepts another start. */
   const getStartDelayMs = () => {
@@ -44,6 +45,7 @@ export const createBleScanner = adapter => {
     startTimer = null;
     if (isScanning) {
       isScanning = false;
+      stoppedAtMs = Date.now();
       adapter.getManager().stopDeviceScan().catch(noop);
     }
   };
@@ -134,9 +136,16 @@ export const createBleScanner = adapter => {
     }
   };
 
+  /** Returns the time since the last scan while no start is allowed, else 0. */
+  const getBlockedDurationMs = () =>
+    !isScanning && getStartDelayMs() > 0
+      ? Math.max(0, Date.now() - stoppedAtMs)
+      : 0;
+
   adapter.subscribeToReadiness(updateScan);
 
   return {
+    getBlockedDurationMs,
     setKeepingIdle,
     subscribeToScan,
     stopIdleScan,
