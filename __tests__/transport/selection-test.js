@@ -169,6 +169,20 @@ describe('a command', () => {
   });
 });
 
+test('settings make no connection attempt after two failed ones', async () => {
+  const {transport, light, manager} = await createBluetoothTransport({
+    device: {bleLatencyMs: 6000},
+  });
+  jest.spyOn(manager, 'connectToDevice');
+
+  for (let count = 0; count < 3; count += 1) {
+    trackPromise(transport.putSchedules(light, []));
+    await advanceTimers(8000);
+  }
+
+  expect(manager.connectToDevice).toHaveBeenCalledTimes(2);
+});
+
 describe('releasing a light', () => {
   test('ends its requests, scan and connection', async () => {
     const {transport, light, setBrightness, simulator} =

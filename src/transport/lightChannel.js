@@ -4,9 +4,14 @@ import {createUnreachableError} from './errors';
 import {waitForDelay} from './events';
 import {COMMAND_UUID} from './gatt';
 import {createStateMessage} from './messages';
+import {isRecent} from './timestamps';
 
 const ADVERTISEMENT_TIMEOUT_MS = 2000;
 const POLL_DEFERRAL_MS = 100;
+// A failing connection attempt blocks those of all other lights for seconds, so
+// settings wait after MAX_BLE_FAILURE_COUNT consecutive failures.
+const MAX_BLE_FAILURE_COUNT = 2;
+const SETTINGS_BACKOFF_MS = 30000;
 
 /**
  * Transport selection for one light: Wi-Fi if it answers, otherwise Bluetooth
@@ -20,6 +25,8 @@ export const createLightChannel = ({light, wifi, ble, signal}) => {
   let isWifiFailing = false;
   let waitingCommand = null;
   let activeRead = null;
+  let bleFailureCount = 0;
+  let bleFailedAtMs = 0;
 
   const setWifiFailing = value => {
     isWifiFailing = value;
@@ -64,12 +71,26 @@ export const createLightChannel = ({light, wifi, ble, signal}) => {
 
   const writeOverBluetooth = async message => {
     await requireAdvertisement(signal);
-    await pool.runWithConnection(
-      deviceId,
-      connection => connection.writeJson(COMMAND_UUID, message.body),
-      signal,
-    );
+    try {
+      await pool.runWithConnection(
+        deviceId,
+        connection => {
+          bleFailureCount = 0;
+          return connection.writeJson(COMMAND_UUID, message.body);
+        },
+        signal,
+      );
+    } catch (error) {
+      bleFailureCount += 1;
+      bleFailedAtMs = Date.now();
+      throw error;
+    }
   };
+
+  const isBackingOff = () =>
+    isWifiFailing &&
+    bleFailureCount >= MAX_BLE_FAILURE_COUNT &&
+    isRecent(bleFailedAtMs, SETTINGS_BACKOFF_MS);
 
   /** Resolves true once Wi-Fi answers or the light advertises, else false. */
   const probeTransports = async () => {
@@ -121,6 +142,15 @@ export const createLightChannel = ({light, wifi, ble, signal}) => {
   const writeMessage = message =>
     writeQueue.add(() => deliverMessage(() => message));
 
+  const writeSettings = async message => {
+    if (isBackingOff()) {
+      throw createUnreachableError(
+        `deviceId=${deviceId} has bleFailureCount=${bleFailureCount}`,
+      );
+    }
+    await writeMessage(message);
+  };
+
   const takeWaitingMessage = () => {
     const {state} = waitingCommand;
     waitingCommand = null;
@@ -165,6 +195,8 @@ export const createLightChannel = ({light, wifi, ble, signal}) => {
       return {connection: 'wifi', state: await readAfterWrites()};
     } catch (error) {
       if (signal.aborted || !isOnBluetooth()) {
+        // A light that returns into range gets its settings at once.
+        bleFailureCount = 0;
         throw error;
       }
       return {connection: 'ble', state: null};
@@ -185,6 +217,7 @@ export const createLightChannel = ({light, wifi, ble, signal}) => {
     readState,
     setWifiFailing,
     writeMessage,
+    writeSettings,
     writeState,
   };
 };

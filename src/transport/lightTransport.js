@@ -93,10 +93,10 @@ export const createLightTransport = ({createBleManager, fetch}) => {
     setState: (light, state) => getChannel(light).writeState(state),
 
     putSchedules: (light, body) =>
-      getChannel(light).writeMessage(createSchedulesMessage(body)),
+      getChannel(light).writeSettings(createSchedulesMessage(body)),
 
     putAutoSetting: (light, body) =>
-      getChannel(light).writeMessage(createAutoMessage(body)),
+      getChannel(light).writeSettings(createAutoMessage(body)),
 
     forgetLight: async light => {
       const channel = getChannel(light);
