@@ -135,3 +135,13 @@ test('sending again after Cancel succeeds', async () => {
   await advanceTime(1000);
   expect(screen.getByText('Name your light')).toBeVisible();
 });
+
+test('the second tap of a double tap on Send does not cancel', async () => {
+  const app = await openWifiSetup();
+  typeCorrectPassword(app);
+  fireEvent.press(getButton('Send'));
+  await advanceTime(150);
+  fireEvent.press(getButton('Cancel'));
+  await advanceTime(2 * JOIN_MS);
+  expect(screen.getByText('Name your light')).toBeVisible();
+});

@@ -13,6 +13,7 @@ import {WifiFields} from '../components/setup/WifiFields';
 import {formatCount} from '../domain/format';
 import {useBatchProvisioning} from '../hooks/useBatchProvisioning';
 import {useBluetoothAccess} from '../hooks/useBluetoothAccess';
+import {useDoubleTapGuard} from '../hooks/useDoubleTapGuard';
 import {useLeaveGuard} from '../hooks/useLeaveGuard';
 import {useWifiCredentials} from '../hooks/useWifiCredentials';
 import {selectLights} from '../redux/selectors';
@@ -29,6 +30,7 @@ export const ChangeWifi = () => {
   const joinedCount = results.filter(result => !result.errorReason).length;
   const isPasswordWrong = results.some(result => result.errorReason === 'auth');
   const hasFailure = selectedIds.some(id => batch.results[id]?.errorReason);
+  const ignoreDoubleTap = useDoubleTapGuard();
   const guard = useLeaveGuard(
     isSending || (credentials.values.password !== '' && selectedIds.length > 0),
   );
@@ -46,7 +48,7 @@ export const ChangeWifi = () => {
         <AppButton
           variant="tonal"
           label="Cancel"
-          onPress={batch.cancelSending}
+          onPress={ignoreDoubleTap(batch.cancelSending)}
         />
       );
     }
@@ -57,7 +59,7 @@ export const ChangeWifi = () => {
       <AppButton
         label={`${hasFailure ? 'Retry' : 'Send to'} ${formatCount(selectedIds.length, 'light')}`}
         isDisabled={selectedIds.length === 0}
-        onPress={sendCredentials}
+        onPress={ignoreDoubleTap(sendCredentials)}
       />
     );
   };

@@ -14,6 +14,7 @@ import {SetupSteps} from '../components/setup/SetupSteps';
 import {WifiFields} from '../components/setup/WifiFields';
 import {useAbortSignal} from '../hooks/useAbortSignal';
 import {useBluetoothAccess} from '../hooks/useBluetoothAccess';
+import {useDoubleTapGuard} from '../hooks/useDoubleTapGuard';
 import {useLeaveGuard} from '../hooks/useLeaveGuard';
 import {useServices} from '../hooks/useServices';
 import {useWifiCredentials} from '../hooks/useWifiCredentials';
@@ -29,6 +30,7 @@ export const WifiSetup = ({navigation, route: {params}}) => {
   const bluetooth = useBluetoothAccess();
   const credentials = useWifiCredentials(bluetooth.isReady);
   const {abortOperation, createSignal} = useAbortSignal();
+  const ignoreDoubleTap = useDoubleTapGuard();
   const [isSending, setIsSending] = useState(false);
   const [failure, setFailure] = useState(null);
   const [sentPassword, setSentPassword] = useState('');
@@ -81,9 +83,16 @@ export const WifiSetup = ({navigation, route: {params}}) => {
   };
 
   const footer = isSending ? (
-    <AppButton variant="tonal" label="Cancel" onPress={cancelSending} />
+    <AppButton
+      variant="tonal"
+      label="Cancel"
+      onPress={ignoreDoubleTap(cancelSending)}
+    />
   ) : (
-    <AppButton label={failure ? 'Retry' : 'Send'} onPress={sendCredentials} />
+    <AppButton
+      label={failure ? 'Retry' : 'Send'}
+      onPress={ignoreDoubleTap(sendCredentials)}
+    />
   );
 
   return (
