@@ -180,3 +180,50 @@ test('an offline light keeps its schedules, auto mode and menu', async () => {
   expect(getButton(/Auto mode/)).toBeEnabled();
   expect(getButton('More options')).toBeEnabled();
 });
+
+describe('an iOS pan', () => {
+  const emitSliderEvents = async events => {
+    events.forEach(event => fireEvent(getSlider(), ...event));
+    await advanceTime(THROTTLE_MS + ROUND_TRIP_MS);
+  };
+
+  test.each([
+    [
+      'the track',
+      [
+        ['valueChange', 12],
+        ['slidingStart', 12],
+      ],
+    ],
+    [
+      'the thumb',
+      [
+        ['slidingStart', 80],
+        ['valueChange', 77],
+        ['slidingComplete', 77],
+        ['valueChange', 76],
+        ['slidingStart', 76],
+      ],
+    ],
+  ])('from %s to 0 keeps the brightness to restore', async (_, startEvents) => {
+    const app = await openDeskLamp({brightness: 80});
+    await emitSliderEvents(startEvents);
+    await emitSliderEvents([
+      ['valueChange', 0],
+      ['slidingComplete', 0],
+    ]);
+    await toggleSwitch(POWER);
+    expect(app.getLight('Desk lamp')).toMatchObject({on: true, brightness: 80});
+  });
+
+  test('ends at the last changed value if the release reports an older one', async () => {
+    const app = await openDeskLamp({brightness: 80});
+    await emitSliderEvents([
+      ['slidingStart', 80],
+      ['valueChange', 9],
+      ['valueChange', 0],
+      ['slidingComplete', 9],
+    ]);
+    expect(app.getLight('Desk lamp').on).toBe(false);
+  });
+});
