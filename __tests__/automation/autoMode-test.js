@@ -128,3 +128,20 @@ test('a later edit of one member applies to that member only', async () => {
 
   expect(getMemberValues(app, 'mode')).toEqual(['manual', 'auto']);
 });
+
+test('selecting Auto in a zone that is in auto mode keeps the limit of a member', async () => {
+  const app = await launchZone({members: [{auto: {durationLimited: true}}]});
+  await openCard(ZONE_NAME);
+
+  await chooseRadio('Auto');
+
+  expect(app.getLight('Ceiling').auto.durationMinutes).toBe(240);
+});
+
+test('the Auto mode row of a zone counts the members that are in auto mode', async () => {
+  await launchZone({members: [{auto: {}}, {}]});
+
+  await openCard(ZONE_NAME);
+
+  expect(screen.getByText('On for 1 of 2 lights')).toBeOnTheScreen();
+});

@@ -105,11 +105,13 @@ export const setAuto = (model, key, auto) => {
 
 export const setMode = (model, key, mode) => {
   const target = getTarget(model, key);
+  const members = getMembers(model, key);
   if (mode === 'auto') {
-    setAuto(model, key, {...(target.auto ?? DEFAULT_AUTO), enabled: true});
+    if (members.some(light => !light.auto?.enabled)) {
+      setAuto(model, key, {...(target.auto ?? DEFAULT_AUTO), enabled: true});
+    }
     return;
   }
-  const members = getMembers(model, key);
   for (const record of [target, ...members]) {
     record.auto &&= {...record.auto, enabled: false};
   }

@@ -43,13 +43,26 @@ const describeAutoSetting = setting => {
   return `On · ${SENSITIVITY_LABELS[setting.sensitivity]} sensitivity${limit}`;
 };
 
+/** The members of a zone can be switched apart from the zone's own setting. */
+const describeAutoMode = (home, targetId) => {
+  const setting = home.saved.autoSettings[targetId];
+  const lights = getTargetLights(home, targetId);
+  const autoCount = lights.filter(
+    ({id}) => home.plans[id].mode === 'auto',
+  ).length;
+  const expectedCount = setting?.enabled ? lights.length : 0;
+  return autoCount === expectedCount
+    ? describeAutoSetting(setting)
+    : `On for ${autoCount} of ${formatCount(lights.length, 'light')}`;
+};
+
 export const AutomationLinks = ({targetId}) => {
   const navigation = useNavigation();
   const schedulesText = useSelector(state =>
     describeSchedules(selectHome(state), targetId),
   );
   const autoText = useSelector(state =>
-    describeAutoSetting(state.saved.autoSettings[targetId]),
+    describeAutoMode(selectHome(state), targetId),
   );
   return (
     <Card>

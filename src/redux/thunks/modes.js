@@ -1,3 +1,4 @@
+import noop from 'lodash/noop';
 import {getAutoValues} from '../../domain/autoSettings';
 import {getTargetLights, getTargetType} from '../../domain/home';
 import {getDisplayedMode} from '../../domain/modes';
@@ -58,12 +59,20 @@ const leaveAutoMode = (targetId, {areSchedulesPaused}) =>
     );
   });
 
-export const setMode = (targetId, mode) => (dispatch, getState) => {
-  if (mode === 'auto') {
-    const values = getAutoValues(getState().saved.autoSettings[targetId]);
-    return dispatch(saveAutoSetting(targetId, {...values, enabled: true}));
-  }
-  return dispatch(
-    leaveAutoMode(targetId, {areSchedulesPaused: mode === 'manual'}),
+/** If every light is in auto mode already, each keeps its own setting. */
+const enterAutoMode = targetId => (dispatch, getState) => {
+  const home = selectHome(getState());
+  const isEveryLightAuto = getTargetLights(home, targetId).every(
+    ({id}) => home.plans[id].mode === 'auto',
   );
+  if (isEveryLightAuto) {
+    return dispatch(saveModeEdit(targetId, noop));
+  }
+  const values = getAutoValues(home.saved.autoSettings[targetId]);
+  return dispatch(saveAutoSetting(targetId, {...values, enabled: true}));
 };
+
+export const setMode = (targetId, mode) =>
+  mode === 'auto'
+    ? enterAutoMode(targetId)
+    : leaveAutoMode(targetId, {areSchedulesPaused: mode === 'manual'});
