@@ -149,6 +149,33 @@ test('Move to zone says which schedules will apply', async () => {
   expect(screen.getByText(/its own 1 schedule/)).toBeOnTheScreen();
 });
 
+test('Move to zone says that auto mode keeps the schedules paused', async () => {
+  await launchZone({
+    schedules: [MONDAY_EVENING],
+    otherLights: [{name: LIGHT_NAME, auto: {}}],
+  });
+
+  await chooseZone(LIGHT_NAME, ZONE_NAME);
+
+  expect(
+    screen.getByText(/Auto mode, so the schedules are paused/),
+  ).toBeOnTheScreen();
+});
+
+test('Move to zone says that a light leaves a paused zone in manual mode', async () => {
+  await launchZone({
+    schedules: [MONDAY_EVENING],
+    members: [{...OWN_SCHEDULES, areSchedulesPaused: true}],
+  });
+  await openCard(ZONE_NAME);
+
+  await chooseZone('Ceiling', 'No zone');
+
+  expect(
+    screen.getByText(/Manual mode, so the schedules are paused/),
+  ).toBeOnTheScreen();
+});
+
 test.each([
   {result: 'inherits an enabled', enabled: true, sensitivity: 'high'},
   {result: 'ignores a disabled', enabled: false, sensitivity: 'low'},

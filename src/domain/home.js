@@ -108,6 +108,18 @@ export const getScheduleTargetId = (home, targetId) =>
 export const getAppliedEntries = (home, targetId) =>
   getOwnEntries(home, getScheduleTargetId(home, targetId));
 
+/**
+ * True if the light's schedules are paused once it has moved to `zoneId`. It
+ * runs the entries of a zone unless every member has them paused.
+ */
+export const isPausedInZone = (home, lightId, zoneId) => {
+  if (getOwnEntries(home, zoneId).length === 0) {
+    return home.saved.lights[lightId]?.areSchedulesPaused ?? false;
+  }
+  const members = getTargetLights(home, zoneId);
+  return members.length > 0 && members.every(light => light.areSchedulesPaused);
+};
+
 /** True if schedule mode would run an entry on some light of the target. */
 export const hasEnabledEntry = (home, targetId) =>
   getTargetLights(home, targetId).some(light =>

@@ -5,7 +5,7 @@ import {Screen} from '../components/common/Screen';
 import {UnsavedChangesDialog} from '../components/common/UnsavedChangesDialog';
 import {ZoneOptions} from '../components/setup/ZoneOptions';
 import {formatCount} from '../domain/format';
-import {getOwnEntries} from '../domain/home';
+import {getOwnEntries, isPausedInZone} from '../domain/home';
 import {useEditForm} from '../hooks/useEditForm';
 import {selectHome} from '../redux/selectors';
 import {moveLight} from '../redux/thunks/zones';
@@ -16,11 +16,32 @@ const describeSchedules = (home, light, zoneId) => {
   if (zoneCount > 0) {
     const zoneName = home.saved.zones[zoneId].name;
     const ownNote = ownCount > 0 ? ' Its own are kept for when it leaves.' : '';
-    return `${light.name} follows the ${formatCount(zoneCount, 'schedule')} of ${zoneName}.${ownNote}`;
+    return `${light.name} uses the ${formatCount(zoneCount, 'schedule')} of ${zoneName}.${ownNote}`;
   }
   return ownCount > 0
-    ? `${light.name} follows its own ${formatCount(ownCount, 'schedule')}.`
+    ? `${light.name} uses its own ${formatCount(ownCount, 'schedule')}.`
     : `${light.name} has no schedules.`;
+};
+
+const describeMode = (home, light, zoneId) => {
+  const isMoving = zoneId !== light.zoneId;
+  const hasEntries = [zoneId, light.id].some(
+    id => getOwnEntries(home, id).length > 0,
+  );
+  const pauseNote = hasEntries ? ', so the schedules are paused.' : '.';
+  if (isMoving && home.saved.autoSettings[zoneId]?.enabled) {
+    return `It takes the zone’s auto mode${pauseNote}`;
+  }
+  if (!hasEntries) {
+    return null;
+  }
+  if (home.plans[light.id].mode === 'auto') {
+    return `It stays in Auto mode${pauseNote}`;
+  }
+  const isPaused = isMoving
+    ? isPausedInZone(home, light.id, zoneId)
+    : light.areSchedulesPaused;
+  return isPaused ? `It will be in Manual mode${pauseNote}` : null;
 };
 
 export const MoveLight = ({navigation, route}) => {
@@ -29,8 +50,6 @@ export const MoveLight = ({navigation, route}) => {
   const light = home.saved.lights[targetId];
   const form = useEditForm({zoneId: light.zoneId});
   const {zoneId} = form.values;
-  const isJoiningAuto =
-    zoneId !== light.zoneId && home.saved.autoSettings[zoneId]?.enabled;
 
   const createZone = () =>
     form.guard.leaveScreen(() =>
@@ -50,10 +69,12 @@ export const MoveLight = ({navigation, route}) => {
       <Banner
         icon="calendar-clock"
         title="With this choice"
-        message={
-          describeSchedules(home, light, zoneId) +
-          (isJoiningAuto ? ' It also takes the zone’s auto mode.' : '')
-        }
+        message={[
+          describeSchedules(home, light, zoneId),
+          describeMode(home, light, zoneId),
+        ]
+          .filter(Boolean)
+          .join(' ')}
       />
       <ZoneOptions
         zoneId={zoneId}

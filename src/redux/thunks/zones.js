@@ -1,4 +1,4 @@
-import {getOwnEntries, getTargetLights} from '../../domain/home';
+import {isPausedInZone} from '../../domain/home';
 import {normalizeName, validateName} from '../../domain/names';
 import {putAutoSetting} from '../../realm/autoSettingRealm';
 import {updateLight} from '../../realm/lightRealm';
@@ -8,22 +8,15 @@ import {saveEdit} from './sync';
 
 /**
  * Moves a light into `zoneId`, or out of its zone if that is null. A joining
- * light takes an enabled auto setting, and runs the zone's entries unless every
- * member has them paused.
+ * light takes an enabled auto setting.
  */
 export const assignZone = (transaction, home, {lightId, zoneId}) => {
-  updateLight(transaction, lightId, {zoneId});
+  const areSchedulesPaused = isPausedInZone(home, lightId, zoneId);
+  updateLight(transaction, lightId, {zoneId, areSchedulesPaused});
   const autoSetting = home.saved.autoSettings[zoneId];
   if (autoSetting?.enabled) {
     const target = {targetType: 'light', targetId: lightId};
     putAutoSetting(transaction, target, autoSetting);
-  }
-  if (getOwnEntries(home, zoneId).length > 0) {
-    const members = getTargetLights(home, zoneId);
-    updateLight(transaction, lightId, {
-      areSchedulesPaused:
-        members.length > 0 && members.every(light => light.areSchedulesPaused),
-    });
   }
 };
 
