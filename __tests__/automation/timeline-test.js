@@ -1,7 +1,12 @@
 import {screen, within} from '@testing-library/react-native';
 import {StyleSheet} from 'react-native';
 import {DAYS} from '../../dev/scenarios';
-import {openCard, pickTime, pressButton} from '../support/actions';
+import {
+  openCard,
+  pickTime,
+  pressButton,
+  toggleSwitch,
+} from '../support/actions';
 import {advanceTime} from '../support/app';
 import {
   ACTIVE_ENTRY,
@@ -96,6 +101,16 @@ describe('the next change', () => {
     await openCard(LIGHT_NAME);
 
     expect(screen.getByText('On until 22:00')).toBeOnTheScreen();
+  });
+
+  test('is the start of an adjacent entry once the light is switched off', async () => {
+    const nextEntry = createEntry(DAYS.wednesday, '22:00', '23:00');
+    await launchLight({schedules: [ACTIVE_ENTRY, nextEntry], on: true});
+    await openCard(LIGHT_NAME);
+
+    await toggleSwitch(`${LIGHT_NAME} power`);
+
+    expect(screen.getByText('Turns on Wed 22:00')).toBeOnTheScreen();
   });
 
   test('is the next start on Zone detail', async () => {

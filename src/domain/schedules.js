@@ -111,9 +111,13 @@ export const validateQuickSetup = values => {
 /**
  * Returns the next time that the enabled entries switch the light, as
  * {isOn, weekMinute, minutesUntil}, or null if they never do. A boundary
- * between adjacent entries does not switch it.
+ * between adjacent entries switches only a light that `isOff` now.
  */
-export const getNextChange = (entries, currentWeekMinute) => {
+export const getNextChange = (
+  entries,
+  currentWeekMinute,
+  {isOff = false} = {},
+) => {
   const intervals = entries
     .filter(entry => entry.enabled)
     .flatMap(getIntervals);
@@ -128,7 +132,7 @@ export const getNextChange = (entries, currentWeekMinute) => {
   });
   const changes = [
     ...starts
-      .filter(start => !ends.includes(start))
+      .filter(start => isOff || !ends.includes(start))
       .map(start => toChange(start, true)),
     ...ends
       .filter(end => !starts.includes(end))

@@ -25,7 +25,8 @@ export const TargetCaption = ({targetId, summary}) => {
   );
   const {connection, isOn, isReachable, mode} = summary;
   const nextChange =
-    mode === 'schedule' && getNextChange(entries, getWeekMinute(nowMs));
+    mode === 'schedule' &&
+    getNextChange(entries, getWeekMinute(nowMs), {isOff: !isOn});
 
   const parts = isReachable
     ? [
