@@ -145,3 +145,13 @@ test('the Auto mode row of a zone counts the members that are in auto mode', asy
 
   expect(screen.getByText('On for 1 of 2 lights')).toBeOnTheScreen();
 });
+
+test('the Auto mode row says that the light refused the setting', async () => {
+  const app = await launchAutoMode();
+  app.updateLight(LIGHT_NAME, {httpStatus: 500});
+
+  await toggleSwitch('Auto mode');
+  await pressButton('Save');
+
+  expect(screen.getByText(/^Failed · On/)).toBeOnTheScreen();
+});

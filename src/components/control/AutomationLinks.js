@@ -51,9 +51,14 @@ const describeAutoMode = (home, targetId) => {
     ({id}) => home.plans[id].mode === 'auto',
   ).length;
   const expectedCount = setting?.enabled ? lights.length : 0;
-  return autoCount === expectedCount
-    ? describeAutoSetting(setting)
-    : `On for ${autoCount} of ${formatCount(lights.length, 'light')}`;
+  const description =
+    autoCount === expectedCount
+      ? describeAutoSetting(setting)
+      : `On for ${autoCount} of ${formatCount(lights.length, 'light')}`;
+  const syncState = getTargetSyncState(home, targetId, {resource: 'auto'});
+  return syncState === 'synced'
+    ? description
+    : `${SYNC_LABELS[syncState]} · ${description}`;
 };
 
 export const AutomationLinks = ({targetId}) => {
