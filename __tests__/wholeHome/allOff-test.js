@@ -46,6 +46,19 @@ test('Undo survives a second tap on All off', async () => {
   expect(getLevels(app)).toEqual([80, 0, 25]);
 });
 
+test('Undo restores every light after a second tap reaches the last one', async () => {
+  const app = await launchConnectedApp(createHome());
+  await app.updateLight('Porch', NO_CONNECTION);
+  await pressButton('All off');
+  await advanceTime(4000);
+  expectToast('Couldn’t reach Porch.');
+  await app.updateLight('Porch', {isWifiReachable: true, isBleReachable: true});
+  await advanceTime(5000);
+  await pressButton('All off');
+  await pressButton('Undo');
+  expect(getLevels(app)).toEqual([80, 0, 25]);
+});
+
 test('offers no Undo when every light was already off', async () => {
   await launchApp({lights: [{on: false}]});
   await pressButton('All off');

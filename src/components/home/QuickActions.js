@@ -1,4 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
+import differenceWith from 'lodash/differenceWith';
+import isEqual from 'lodash/isEqual';
 import {useRef} from 'react';
 import {ScrollView} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
@@ -14,8 +16,17 @@ import {ChoiceChip} from '../common/ChoiceChip';
 import {showToast} from '../common/showToast';
 import {SceneChip} from './SceneChip';
 
-// A second tap within this time finds the lights off, and keeps the first Undo.
+// Measured from the latest toast of an All off.
 const REPEAT_WINDOW_MS = 8000;
+
+/**
+ * True if `previousStates` holds only lights that `lastAllOff` failed to switch
+ * off, or none. Such a tap keeps the states of `lastAllOff` for Undo.
+ */
+const isRepeatedTap = (lastAllOff, previousStates) =>
+  lastAllOff !== null &&
+  Date.now() - lastAllOff.timestampMs < REPEAT_WINDOW_MS &&
+  differenceWith(previousStates, lastAllOff.states, isEqual).length === 0;
 
 /** The row of All off and the scenes. */
 export const QuickActions = () => {
@@ -29,9 +40,7 @@ export const QuickActions = () => {
   const turnAllOff = async () => {
     const {previousStates, completion} = dispatch(switchAllOff());
     haptics.triggerTap();
-    const isRepeat =
-      previousStates.length === 0 &&
-      Date.now() - lastAllOff.current?.timestampMs < REPEAT_WINDOW_MS;
+    const isRepeat = isRepeatedTap(lastAllOff.current, previousStates);
     const states = isRepeat ? lastAllOff.current.states : previousStates;
     const allOff = {states, timestampMs: Date.now()};
     lastAllOff.current = allOff;
@@ -45,6 +54,7 @@ export const QuickActions = () => {
 
     const unreachedLights = await completion;
     if (unreachedLights.length > 0 && lastAllOff.current === allOff) {
+      allOff.timestampMs = Date.now();
       showToast(describeUnreachedLights(unreachedLights), options);
     }
   };
