@@ -126,6 +126,25 @@ describe('a wrong password', () => {
   });
 });
 
+describe('a wrong network name', () => {
+  const sendWrongSsid = async () => {
+    const app = await replaceRouter();
+    typeText('Network name', 'Réseau 2 5G');
+    await sendToLights(3);
+    return app;
+  };
+
+  test('stops after two lights', async () => {
+    const app = await sendWrongSsid();
+    expect(getProvisionWrites(app)).toHaveLength(2);
+  });
+
+  test('says what to check', async () => {
+    await sendWrongSsid();
+    expect(screen.getByText(/Check the network name/)).toBeVisible();
+  });
+});
+
 describe('with one light out of range', () => {
   const sendWithoutHall = async () => {
     const app = await replaceRouter(createHome(NO_CONNECTION));

@@ -20,6 +20,18 @@ import {selectLights} from '../redux/selectors';
 
 const TITLE = 'Change Wi-Fi';
 
+/** Returns the `errorReason` that points to the entered credentials, or null. */
+const findCredentialsError = results => {
+  const errorReasons = results.map(result => result.errorReason);
+  if (errorReasons.includes('auth')) {
+    return 'auth';
+  }
+  const hasJoinedLight = errorReasons.includes(undefined);
+  return errorReasons.includes('not_found') && !hasJoinedLight
+    ? 'not_found'
+    : null;
+};
+
 export const ChangeWifi = () => {
   const lights = useSelector(selectLights);
   const bluetooth = useBluetoothAccess();
@@ -28,7 +40,7 @@ export const ChangeWifi = () => {
   const {isSending, selectedIds} = batch;
   const results = Object.values(batch.results);
   const joinedCount = results.filter(result => !result.errorReason).length;
-  const isPasswordWrong = results.some(result => result.errorReason === 'auth');
+  const credentialsError = isSending ? null : findCredentialsError(results);
   const hasFailure = selectedIds.some(id => batch.results[id]?.errorReason);
   const ignoreDoubleTap = useDoubleTapGuard();
   const guard = useLeaveGuard(
@@ -98,13 +110,13 @@ export const ChangeWifi = () => {
       footer={renderFooter()}>
       <Introduction
         title="Your new network"
-        message="Lights work on 2.4 GHz networks only. Each one gets the details over Bluetooth, so stay close. Names, zones and schedules are kept."
+        message="Lights work on 2.4 GHz networks only. Each one gets the details over Bluetooth, so stay close and keep this screen on. Names, zones and schedules are kept."
       />
-      {isPasswordWrong && (
+      {credentialsError && (
         <Banner
           isError
           icon="alert-circle"
-          {...describeProvisioningFailure('auth')}
+          {...describeProvisioningFailure(credentialsError)}
         />
       )}
       <WifiFields

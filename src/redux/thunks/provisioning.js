@@ -1,8 +1,11 @@
 import {JOIN_TIMEOUT_MS} from '../../domain/credentials';
 import {assignAddress, updateLight} from '../../realm/lightRealm';
-import {selectLightByDeviceId} from '../selectors';
+import {selectLightByDeviceId, selectLights} from '../selectors';
 import {attemptChanged, attemptCleared} from '../slices/provisioningSlice';
 import {commitChanges} from './storage';
+
+// One light may be out of the router's range, so one 'not_found' is no proof.
+const MAX_NOT_FOUND_COUNT = 2;
 
 // These are plain thunks: `createAsyncThunk` would copy the password into its
 // actions.
@@ -69,13 +72,18 @@ export const provisionLight =
     return result;
   };
 
+const selectIsSsidKnown = (state, ssid) =>
+  selectLights(state).some(light => light.ssid === ssid);
+
 /**
- * Provisions `lights` one after another, and stops at the first wrong password.
+ * Provisions `lights` one after another. It stops at the first wrong password,
+ * and after MAX_NOT_FOUND_COUNT lights miss an SSID that no light has joined.
  * `onResult(light, result)` receives each result of `provisionLight`.
  */
 export const provisionLights =
   ({lights, onResult, ...request}) =>
-  async dispatch => {
+  async (dispatch, getState) => {
+    let notFoundCount = 0;
     for (const light of lights) {
       const {deviceId} = light;
       const result = await dispatch(provisionLight({...request, deviceId}));
@@ -83,7 +91,13 @@ export const provisionLights =
         return;
       }
       onResult(light, result);
-      if (result.errorReason === 'auth') {
+      if (result.errorReason === 'not_found') {
+        notFoundCount += 1;
+      }
+      const isSsidWrong =
+        notFoundCount >= MAX_NOT_FOUND_COUNT &&
+        !selectIsSsidKnown(getState(), request.ssid);
+      if (result.errorReason === 'auth' || isSsidWrong) {
         return;
       }
     }
