@@ -14,6 +14,8 @@ import {
   getProvisionWrites,
   JOIN_MS,
   NO_CONNECTION,
+  NO_WIFI,
+  OFFLINE_MS,
   openChangeWifi,
   POLL_MS,
   typeCorrectPassword,
@@ -200,4 +202,24 @@ test('explains that it needs Bluetooth', async () => {
   await launchApp(createHome(), {phone: {bluetoothState: 'PoweredOff'}});
   await openChangeWifi();
   expect(screen.getByText('Bluetooth is off')).toBeVisible();
+});
+
+test('"Select none" lets the owner choose a few lights', async () => {
+  const app = await replaceRouter();
+  await pressButton('Select none');
+  await toggleLight('Hall');
+  await sendToLights(1);
+  expect(getWifiStates(app)).toEqual([false, true, false]);
+});
+
+test('Needs attention repairs several lights with one password entry', async () => {
+  const app = await launchApp({
+    lights: [{}, ...Array(3).fill({device: NO_WIFI})],
+  });
+  await advanceTime(OFFLINE_MS);
+  await pressButton(/See what needs attention/);
+  await pressButton(/^Re-provision Wi-Fi: .* are on Bluetooth only/);
+  typeCorrectPassword(app);
+  await sendToLights(3);
+  expect(getWifiStates(app)).toEqual(Array(4).fill(true));
 });

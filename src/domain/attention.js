@@ -4,6 +4,9 @@ import {isOffline, isOnline} from './summaries';
 // A problem is {cause, lightIds}. A cause that several lights share is one
 // problem; its lights get no connection problem of their own.
 
+// From this count, lights on Bluetooth only are repaired with one password entry.
+const MIN_BATCH_LIGHT_COUNT = 3;
+
 const isOffWifi = ({status}) =>
   isOffline(status) || status.connection === 'ble';
 
@@ -52,6 +55,15 @@ const findConnectionCause = ({status}, phone) => {
     : null;
 };
 
+const findBatchProblem = (members, phone) => {
+  const bluetoothMembers = members.filter(
+    member => findConnectionCause(member, phone) === 'bluetoothOnly',
+  );
+  return bluetoothMembers.length >= MIN_BATCH_LIGHT_COUNT
+    ? toProblem('severalBluetoothOnly', bluetoothMembers)
+    : null;
+};
+
 const findSettingsCause = ({plan, status}) => {
   if (!isOnline(status)) {
     return null;
@@ -70,10 +82,17 @@ const findSettingsCause = ({plan, status}) => {
 /** Lists the shared problems, then those of each member ({plan, status}). */
 export const findProblems = (members, phone) => {
   const networkProblem = findNetworkProblem(members, phone);
-  const sharedProblems = [networkProblem, findBluetoothProblem(members, phone)];
+  const batchProblem = networkProblem ? null : findBatchProblem(members, phone);
+  const hasSharedCause = ({plan}) =>
+    networkProblem || batchProblem?.lightIds.includes(plan.light.id);
+  const sharedProblems = [
+    networkProblem,
+    batchProblem,
+    findBluetoothProblem(members, phone),
+  ];
   const lightProblems = members.flatMap(member =>
     [
-      networkProblem ? null : findConnectionCause(member, phone),
+      hasSharedCause(member) ? null : findConnectionCause(member, phone),
       findSettingsCause(member),
     ]
       .filter(Boolean)

@@ -10,11 +10,11 @@ import {useAbortSignal} from './useAbortSignal';
  * Provisions the selected `lights`. One that joins is deselected, so sending
  * again retries only the others. `results` holds {ssid, errorReason} by light id.
  */
-export const useBatchProvisioning = lights => {
+export const useBatchProvisioning = (lights, initialIds) => {
   const dispatch = useDispatch();
   const {abortOperation, createSignal} = useAbortSignal();
-  const [selectedIds, setSelectedIds] = useState(() =>
-    lights.map(({id}) => id),
+  const [selectedIds, setSelectedIds] = useState(
+    () => initialIds ?? lights.map(({id}) => id),
   );
   const [results, setResults] = useState({});
   const [isSending, setIsSending] = useState(false);
@@ -56,12 +56,21 @@ export const useBatchProvisioning = lights => {
     }
   };
 
+  /** Deselects every light, or selects all that have not joined. */
+  const toggleAllLights = () => {
+    const remainingIds = lights
+      .map(({id}) => id)
+      .filter(id => !results[id] || results[id].errorReason);
+    setSelectedIds(selectedIds.length > 0 ? [] : remainingIds);
+  };
+
   return {
     isSending,
     results,
     selectedIds,
     cancelSending,
     startSending,
+    toggleAllLights,
     toggleLight,
   };
 };

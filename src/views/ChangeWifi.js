@@ -32,11 +32,12 @@ const findCredentialsError = results => {
     : null;
 };
 
-export const ChangeWifi = () => {
+/** Parameters: {lightIds} to preselect only those lights. */
+export const ChangeWifi = ({route}) => {
   const lights = useSelector(selectLights);
   const bluetooth = useBluetoothAccess();
   const credentials = useWifiCredentials(bluetooth.isReady);
-  const batch = useBatchProvisioning(lights);
+  const batch = useBatchProvisioning(lights, route.params?.lightIds);
   const {isSending, selectedIds} = batch;
   const results = Object.values(batch.results);
   const joinedCount = results.filter(result => !result.errorReason).length;
@@ -124,7 +125,17 @@ export const ChangeWifi = () => {
         isEditable={!isSending}
         onSubmit={sendCredentials}
       />
-      <SectionTitle title="Lights" />
+      <SectionTitle
+        title="Lights"
+        action={
+          <AppButton
+            variant="text"
+            label={selectedIds.length > 0 ? 'Select none' : 'Select all'}
+            isDisabled={isSending || joinedCount === lights.length}
+            onPress={batch.toggleAllLights}
+          />
+        }
+      />
       {leaveDialog}
     </Screen>
   );

@@ -30,6 +30,11 @@ const REPAIRS = {
     runRepair: ({navigation, lightIds}) =>
       navigation.navigate('wifiSetup', {targetId: lightIds[0]}),
   },
+  provisionSeveral: {
+    label: 'Re-provision Wi-Fi',
+    runRepair: ({navigation, lightIds}) =>
+      navigation.navigate('changeWifi', {lightIds}),
+  },
   provisionAll: {
     label: 'Change Wi-Fi for all lights',
     runRepair: ({navigation}) => navigation.navigate('changeWifi'),

@@ -47,6 +47,13 @@ export const PROBLEM_TEXTS = {
       'It doesn’t answer on your Wi-Fi, so it works only while you’re near it.',
     repair: 'provision',
   }),
+  severalBluetoothOnly: names => ({
+    icon: 'bluetooth',
+    title: `${names} are on Bluetooth only`,
+    message:
+      'They don’t answer on your Wi-Fi, so they work only while you’re near them.',
+    repair: 'provisionSeveral',
+  }),
   syncFailed: name => ({
     icon: 'sync-alert',
     title: `${name} didn’t accept its settings`,
