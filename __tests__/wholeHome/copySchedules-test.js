@@ -96,3 +96,9 @@ test('an offline light receives its copy when it returns', async () => {
   await advanceTime(2 * POLL_MS);
   expect(getDays(app, 'Right')).toEqual([DAYS.friday, DAYS.weekend]);
 });
+
+test('the confirmation names a light whose auto mode pauses the copy', async () => {
+  await openCopySchedules({lights: [{name: 'Porch', auto: {}}]});
+  await chooseTargets('Porch');
+  expect(screen.getByText(/Porch won’t follow the schedules/)).toBeVisible();
+});

@@ -50,6 +50,17 @@ const describeReplacement = (home, targets) => {
     : replacement;
 };
 
+const describeAutoMode = (home, targets) => {
+  const autoLights = home.lights.filter(
+    light =>
+      home.plans[light.id].mode === 'auto' &&
+      targets.some(({id}) => id === light.id || id === light.zoneId),
+  );
+  return autoLights.length > 0
+    ? ` ${formatNames(autoLights)} won’t follow the schedules until you turn off auto mode.`
+    : '';
+};
+
 export const CopySchedules = ({navigation, route}) => {
   const {targetId: sourceId} = route.params;
   const home = useSelector(selectHome);
@@ -117,7 +128,9 @@ export const CopySchedules = ({navigation, route}) => {
       <ConfirmationDialog
         isVisible={isAsking}
         title={`Copy ${entryCount} to ${formatNames(targets)}?`}
-        message={describeReplacement(home, targets)}
+        message={
+          describeReplacement(home, targets) + describeAutoMode(home, targets)
+        }
         confirmLabel="Copy schedules"
         isDestructive={false}
         onConfirm={confirmCopy}
