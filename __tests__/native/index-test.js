@@ -73,7 +73,6 @@ describe.each(PLATFORMS)('%s', platform => {
       permissions: {
         checkBluetooth: anyFunction,
         requestBluetooth: anyFunction,
-        checkLocation: anyFunction,
         requestLocation: anyFunction,
         openAppSettings: anyFunction,
         openBluetoothSettings: anyFunction,

@@ -20,27 +20,34 @@ const loadPermissions = platform => {
   };
 };
 
-describe.each([
-  ['ios', 'Bluetooth', [IOS_BLUETOOTH]],
-  ['ios', 'Location', [IOS_LOCATION]],
-  ['android', 'Bluetooth', [SCAN, CONNECT]],
-  ['android', 'Location', [FINE_LOCATION, COARSE_LOCATION]],
-])('%s %s', (platform, capability, expectedPermissions) => {
-  test('a check reads the permissions without a prompt', async () => {
+test.each([
+  ['ios', [IOS_BLUETOOTH]],
+  ['android', [SCAN, CONNECT]],
+])(
+  'checkBluetooth on %s reads the permissions without a prompt',
+  async (platform, expectedPermissions) => {
     const {permissions, library} = loadPermissions(platform);
 
-    expect(await permissions[`check${capability}`]()).toBe('granted');
+    expect(await permissions.checkBluetooth()).toBe('granted');
     expect(library.checkMultiple).toHaveBeenCalledWith(expectedPermissions);
     expect(library.requestMultiple).not.toHaveBeenCalled();
-  });
+  },
+);
 
-  test('a request asks for the permissions in one call', async () => {
+test.each([
+  ['requestBluetooth', 'ios', [IOS_BLUETOOTH]],
+  ['requestLocation', 'ios', [IOS_LOCATION]],
+  ['requestBluetooth', 'android', [SCAN, CONNECT]],
+  ['requestLocation', 'android', [FINE_LOCATION, COARSE_LOCATION]],
+])(
+  '%s on %s asks for the permissions in one call',
+  async (functionName, platform, expectedPermissions) => {
     const {permissions, library} = loadPermissions(platform);
 
-    expect(await permissions[`request${capability}`]()).toBe('granted');
+    expect(await permissions[functionName]()).toBe('granted');
     expect(library.requestMultiple.mock.calls).toEqual([[expectedPermissions]]);
-  });
-});
+  },
+);
 
 test.each([
   ['granted', 'denied', 'denied'],
@@ -56,12 +63,12 @@ test.each([
 
 test('approximate location on Android resolves denied', async () => {
   const {permissions, library} = loadPermissions('android');
-  library.checkMultiple.mockResolvedValue({
+  library.requestMultiple.mockResolvedValue({
     [FINE_LOCATION]: 'denied',
     [COARSE_LOCATION]: 'granted',
   });
 
-  expect(await permissions.checkLocation()).toBe('denied');
+  expect(await permissions.requestLocation()).toBe('denied');
 });
 
 test('unavailable Bluetooth on iOS resolves unavailable', async () => {

@@ -10,7 +10,6 @@ export const createPhoneServices = phone => {
   return {
     permissions: {
       checkBluetooth: async () => phone.getState().bluetoothPermission,
-      checkLocation: async () => phone.getState().locationPermission,
       requestBluetooth: () =>
         requestPermission('requestBluetooth', 'bluetoothPermission'),
       requestLocation: () =>

@@ -38,9 +38,6 @@ export const checkBluetooth = () =>
 export const requestBluetooth = () =>
   requestMultiple(BLUETOOTH_PERMISSIONS).then(combineStatuses);
 
-export const checkLocation = () =>
-  checkMultiple(LOCATION_PERMISSIONS).then(combineStatuses);
-
 export const requestLocation = () =>
   requestMultiple(LOCATION_PERMISSIONS).then(combineStatuses);
 
