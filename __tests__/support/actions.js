@@ -11,7 +11,7 @@ export const getSwitch = name => screen.getByRole('switch', {name});
 export const getSlider = () => screen.getByLabelText('Brightness');
 
 /** Matches the accessible name of the card of a light or a zone. */
-export const matchCard = name => new RegExp(`^${name},`);
+const matchCard = name => new RegExp(`^${name},`);
 
 export const getCard = name => getButton(matchCard(name));
 

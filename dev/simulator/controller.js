@@ -7,7 +7,7 @@ import {
 } from './weekSchedule';
 
 /** An ambient reading below the threshold of the sensitivity is dark. */
-export const DARK_THRESHOLDS = {low: 50, medium: 150, high: 400};
+const DARK_THRESHOLDS = {low: 50, medium: 150, high: 400};
 
 export const DEFAULT_AUTO = {
   enabled: false,

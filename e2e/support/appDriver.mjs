@@ -1,16 +1,9 @@
 import {setTimeout as sleep} from 'node:timers/promises';
 
 const SIMULATOR_FUNCTION_NAMES = [
-  'addDevice',
-  'advanceClock',
-  'clearRequests',
   'getAccessPoint',
-  'getBleStats',
-  'getClock',
   'getDevice',
   'getDevices',
-  'getPhone',
-  'getPhoneEvents',
   'getRequests',
   'resetDevice',
   'setClock',
@@ -21,7 +14,7 @@ const SIMULATOR_FUNCTION_NAMES = [
 const LIGHT_TIMEOUT_MS = 15000;
 const LIGHT_POLL_INTERVAL_MS = 50;
 
-// The functions of `window.simulator`, each returning a promise.
+// The listed functions of `window.simulator`, each returning a promise.
 const createRemoteSimulator = page =>
   Object.fromEntries(
     SIMULATOR_FUNCTION_NAMES.map(functionName => [

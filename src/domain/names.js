@@ -1,6 +1,6 @@
 import {countGraphemes} from 'unicode-segmenter/grapheme';
 
-export const MAX_NAME_LENGTH = 30;
+const MAX_NAME_LENGTH = 30;
 
 // Pasted text can contain these, and `trim` keeps them.
 const ZERO_WIDTH_SPACES = /[\u200b\u2060]/g;

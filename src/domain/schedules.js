@@ -9,7 +9,7 @@ import {
 
 export const MAX_ENTRY_COUNT = 7;
 
-export const isOvernight = entry => entry.endMinute < entry.startMinute;
+const isOvernight = entry => entry.endMinute < entry.startMinute;
 
 /** An entry that ends at 00:00 fills its day but not a minute of the next. */
 export const isActiveNextDay = entry =>

@@ -16,7 +16,7 @@ export const selectHome = state => getHome(state.saved);
 
 export const selectLights = state => selectHome(state).lights;
 
-export const selectZones = state => selectHome(state).zones;
+const selectZones = state => selectHome(state).zones;
 
 export const selectScenes = state => selectHome(state).scenes;
 

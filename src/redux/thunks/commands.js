@@ -30,7 +30,7 @@ const sendCommand =
  * one's new output, which shows at once and reverts if it is not acknowledged.
  * Resolves with the lights that were offline or did not acknowledge.
  */
-export const setLightStates =
+const setLightStates =
   (lights, getNextOutput) => async (dispatch, getState) => {
     const {status} = getState();
     const [offlineLights, reachableLights] = partition(lights, light =>
