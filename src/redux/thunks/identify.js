@@ -4,6 +4,7 @@ import {waitForDelay} from '../../transport/events';
 import {selectIsIdentifying, selectLightByDeviceId} from '../selectors';
 import {identifyEnded, identifyStarted} from '../slices/activitySlice';
 import {noticeRaised} from '../slices/noticeSlice';
+import {describeUnreachedLights} from './commands';
 
 // A flash is two steps, so the light flashes at most 1.25 times a second.
 const STEP_DURATION_MS = 400;
@@ -97,7 +98,7 @@ export const identifyLight =
     const lightId = selectLightByDeviceId(getState(), deviceId)?.id;
     dispatch(identifyEnded({deviceId, lightId}));
     if (!hasBlinked || !isRestored) {
-      dispatch(noticeRaised(`Couldn’t reach ${light.name}.`));
+      dispatch(noticeRaised(describeUnreachedLights([light])));
     }
     if (lightId) {
       poller.pollLights([lightId]);
