@@ -35,7 +35,7 @@ const fillMondayEntry = async (page, startTime, endTime) => {
 
 test('the members of a new zone hold its Quick setup and auto mode', async () => {
   const {page, getLight, waitForLight} = await openApp({scenario: 'home'});
-  const outsider = await getLight('Ceiling');
+  const nonMember = await getLight('Ceiling');
 
   await openScreen(page, 'New zone', 'New zone');
   await getControl(page, 'textbox', 'Name').fill('Study');
@@ -71,7 +71,7 @@ test('the members of a new zone hold its Quick setup and auto mode', async () =>
     });
   }
   const {schedules, auto} = await getLight('Ceiling');
-  assert.deepEqual([schedules, auto], [outsider.schedules, outsider.auto]);
+  assert.deepEqual([schedules, auto], [nonMember.schedules, nonMember.auto]);
 });
 
 test('times set in the picker are saved, and an overlap is rejected', async () => {

@@ -60,7 +60,7 @@ test('adds a light, dims it, and follows it to Bluetooth and offline', async () 
   await assertOffline(page);
 });
 
-test('a newcomer completes the same job with the panel alone', async () => {
+test('the panel alone is enough to add, dim and disconnect a light', async () => {
   const {page} = await openApp({viewport: WIDE_VIEWPORT});
   const phone = page.frameLocator('iframe[title="Duskline"]');
   const router = page.getByRole('region', {name: 'Router'});

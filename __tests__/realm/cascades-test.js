@@ -5,9 +5,11 @@ import {deleteZone} from '../../src/realm/zoneRealm';
 import {openSavedHome} from './fixtures';
 
 test('deleting a light deletes its settings and sync records only', () => {
-  const {snapshot, commit} = openSavedHome();
+  const {snapshot, commitChanges} = openSavedHome();
 
-  const nextSnapshot = commit(transaction => deleteLight(transaction, 'desk'));
+  const nextSnapshot = commitChanges(transaction =>
+    deleteLight(transaction, 'desk'),
+  );
 
   expect(omit(nextSnapshot, 'scenes')).toEqual({
     lights: omit(snapshot.lights, 'desk'),
@@ -19,9 +21,11 @@ test('deleting a light deletes its settings and sync records only', () => {
 });
 
 test('deleting a light removes it from its scenes', () => {
-  const {commit} = openSavedHome();
+  const {commitChanges} = openSavedHome();
 
-  const {scenes} = commit(transaction => deleteLight(transaction, 'desk'));
+  const {scenes} = commitChanges(transaction =>
+    deleteLight(transaction, 'desk'),
+  );
 
   expect(scenes.evening.states).toEqual([
     {lightId: 'door', isOn: true, brightness: 40},
@@ -29,9 +33,9 @@ test('deleting a light removes it from its scenes', () => {
 });
 
 test('deleting a zone deletes its settings and keeps those of its members', () => {
-  const {commit} = openSavedHome();
+  const {commitChanges} = openSavedHome();
 
-  const {schedules, autoSettings} = commit(transaction =>
+  const {schedules, autoSettings} = commitChanges(transaction =>
     deleteZone(transaction, 'hall'),
   );
 
@@ -40,18 +44,20 @@ test('deleting a zone deletes its settings and keeps those of its members', () =
 });
 
 test('deleting a zone leaves its members ungrouped', () => {
-  const {commit} = openSavedHome();
+  const {commitChanges} = openSavedHome();
 
-  const {lights} = commit(transaction => deleteZone(transaction, 'hall'));
+  const {lights} = commitChanges(transaction =>
+    deleteZone(transaction, 'hall'),
+  );
 
   expect(lights).toMatchObject({desk: {zoneId: null}, door: {zoneId: null}});
 });
 
 test('an address belongs to the last light that received it', () => {
-  const {commit} = openSavedHome();
+  const {commitChanges} = openSavedHome();
   const ipAddress = '192.168.1.42';
 
-  const {lights} = commit(transaction => {
+  const {lights} = commitChanges(transaction => {
     assignAddress(transaction, {deviceId: 'desk', ipAddress});
     assignAddress(transaction, {deviceId: 'door', ipAddress});
   });
@@ -60,9 +66,9 @@ test('an address belongs to the last light that received it', () => {
 });
 
 test('deleting all records leaves Realm empty', () => {
-  const {realm, commit} = openSavedHome();
+  const {realm, commitChanges} = openSavedHome();
 
-  commit(deleteAllRecords);
+  commitChanges(deleteAllRecords);
 
   expect(realm.isEmpty).toBe(true);
 });

@@ -43,12 +43,13 @@ const putHome = transaction => {
 
 /**
  * Saves the lights 'desk' and 'door' in the zone 'hall' and the scene 'evening',
- * each target with one entry and an auto setting. `commit` runs a transaction
- * from `snapshot` and returns the next snapshot.
+ * each target with one entry and an auto setting. `commitChanges` runs a
+ * transaction from `snapshot` and returns the next snapshot.
  */
 export const openSavedHome = () => {
   const realm = openTestRealm();
   const snapshot = runTransaction(realm, readSnapshot(realm), putHome);
-  const commit = applyChanges => runTransaction(realm, snapshot, applyChanges);
-  return {realm, snapshot, commit};
+  const commitChanges = applyChanges =>
+    runTransaction(realm, snapshot, applyChanges);
+  return {realm, snapshot, commitChanges};
 };

@@ -7,9 +7,9 @@ import {openSavedHome, putSettings} from './fixtures';
 const QUERY_TEXT = 'Kim’s "den" \\ $0\' OR TRUEPREDICATE OR id == \'';
 
 test('the returned snapshot equals what Realm holds', () => {
-  const {realm, commit} = openSavedHome();
+  const {realm, commitChanges} = openSavedHome();
 
-  const nextSnapshot = commit(transaction => {
+  const nextSnapshot = commitChanges(transaction => {
     deleteZone(transaction, 'hall');
     putZone(transaction, {id: 'loft', name: 'Loft'});
   });
@@ -18,10 +18,10 @@ test('the returned snapshot equals what Realm holds', () => {
 });
 
 test('a transaction that throws writes nothing', () => {
-  const {realm, snapshot, commit} = openSavedHome();
+  const {realm, snapshot, commitChanges} = openSavedHome();
 
   expect(() =>
-    commit(transaction => {
+    commitChanges(transaction => {
       deleteZone(transaction, 'hall');
       throw new Error('The transaction was interrupted');
     }),
@@ -31,10 +31,10 @@ test('a transaction that throws writes nothing', () => {
 });
 
 test('a value of the wrong type rolls back the earlier changes', () => {
-  const {realm, snapshot, commit} = openSavedHome();
+  const {realm, snapshot, commitChanges} = openSavedHome();
 
   expect(() =>
-    commit(transaction => {
+    commitChanges(transaction => {
       updateLight(transaction, 'desk', {name: 'Study'});
       updateLight(transaction, 'door', {brightness: 'high'});
     }),
@@ -44,9 +44,9 @@ test('a value of the wrong type rolls back the earlier changes', () => {
 });
 
 test('an update keeps the properties that it does not name', () => {
-  const {snapshot, commit} = openSavedHome();
+  const {snapshot, commitChanges} = openSavedHome();
 
-  const {lights} = commit(transaction =>
+  const {lights} = commitChanges(transaction =>
     updateLight(transaction, 'desk', {name: 'Study'}),
   );
 
@@ -54,9 +54,9 @@ test('an update keeps the properties that it does not name', () => {
 });
 
 test('unchanged records and collections keep their identity', () => {
-  const {snapshot, commit} = openSavedHome();
+  const {snapshot, commitChanges} = openSavedHome();
 
-  const {lights, schedules} = commit(transaction =>
+  const {lights, schedules} = commitChanges(transaction =>
     updateLight(transaction, 'desk', {name: 'Study'}),
   );
 
@@ -65,9 +65,9 @@ test('unchanged records and collections keep their identity', () => {
 });
 
 test('writing equal values returns the same snapshot', () => {
-  const {snapshot, commit} = openSavedHome();
+  const {snapshot, commitChanges} = openSavedHome();
 
-  const nextSnapshot = commit(transaction =>
+  const nextSnapshot = commitChanges(transaction =>
     putZone(transaction, {id: 'hall', name: 'Hall'}),
   );
 
@@ -75,17 +75,19 @@ test('writing equal values returns the same snapshot', () => {
 });
 
 test('a name with quotes and query syntax is saved as text', () => {
-  const {realm, commit} = openSavedHome();
+  const {realm, commitChanges} = openSavedHome();
 
-  commit(transaction => putZone(transaction, {id: 'hall', name: QUERY_TEXT}));
+  commitChanges(transaction =>
+    putZone(transaction, {id: 'hall', name: QUERY_TEXT}),
+  );
 
   expect(readSnapshot(realm).zones.hall.name).toBe(QUERY_TEXT);
 });
 
 test('a query argument with quotes matches only itself', () => {
-  const {snapshot, commit} = openSavedHome();
+  const {snapshot, commitChanges} = openSavedHome();
 
-  const {schedules} = commit(transaction => {
+  const {schedules} = commitChanges(transaction => {
     putSettings(transaction, {targetType: 'zone', targetId: QUERY_TEXT});
     deleteTargetSchedules(transaction, QUERY_TEXT);
   });

@@ -20,7 +20,7 @@ const skipUntil = async (page, text, predicate) => {
 
 const createActions = app => ({
   ...app,
-  press: (name, role = 'button') =>
+  pressControl: (name, role = 'button') =>
     app.page.getByRole(role, {name, exact: true}).last().click(),
   skipUntilText: text => skipUntil(app.page, text, count => count > 0),
 });

@@ -58,14 +58,18 @@ export const createBlePresence = ({adapter, scanner, pool}) => {
     if (isInRange(deviceId) || !adapter.isReady()) {
       return isInRange(deviceId);
     }
-    const subscribe = onAdvertisement =>
+    const subscribeToAdvertisements = onAdvertisement =>
       scanner.subscribeToScan(event => {
         recordAdvertisement(event);
         if (event.deviceId === deviceId) {
           onAdvertisement(event);
         }
       });
-    await waitForEvent({subscribe, timeoutMs, signal});
+    await waitForEvent({
+      subscribe: subscribeToAdvertisements,
+      timeoutMs,
+      signal,
+    });
     return isInRange(deviceId);
   };
 

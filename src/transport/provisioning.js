@@ -14,7 +14,7 @@ const sendCredentials = async (pool, connection, request) => {
   await waitForDelay(SUBSCRIPTION_DELAY_MS, signal);
 
   // The listener is added before the write, because the reply can arrive first.
-  const subscribe = onResult =>
+  const subscribeToResult = onResult =>
     pool.subscribeToEvents(event => {
       if (event.deviceId === deviceId) {
         onResult(event.status ?? {errorReason: 'disconnected'});
@@ -22,7 +22,7 @@ const sendCredentials = async (pool, connection, request) => {
     });
   const joinController = new AbortController();
   const result = waitForEvent({
-    subscribe,
+    subscribe: subscribeToResult,
     timeoutMs: JOIN_TIMEOUT_MS,
     signal: joinController.signal,
   });

@@ -2,22 +2,26 @@ import {
   defineState,
   HOME,
   openCard,
-  press,
+  pressControl,
   SINGLE,
   typeText,
   updateDevices,
   waitForText,
 } from './defineState.mjs';
 
-const openSchedules = name => [openCard(name), press(/^Schedules/)];
-const openAutoMode = name => [openCard(name), press(/^Auto mode/)];
+const openSchedules = name => [openCard(name), pressControl(/^Schedules/)];
+const openAutoMode = name => [openCard(name), pressControl(/^Auto mode/)];
 const openZoneSchedules = openSchedules('Living room');
 const openLampSchedules = openSchedules('Desk lamp');
-const openPicker = [...openLampSchedules, press('Add'), press(/^Start,/)];
+const openPicker = [
+  ...openLampSchedules,
+  pressControl('Add'),
+  pressControl(/^Start,/),
+];
 // A narrow window has no clock face, and so no button to leave it.
 const showTypedTime = async actions => {
   if (actions.page.viewportSize().width > 320) {
-    await actions.press('Type the time');
+    await actions.pressControl('Type the time');
   }
 };
 const withLamp = lamp => ({home: {lights: [{name: 'Desk lamp', ...lamp}]}});
@@ -47,37 +51,37 @@ export const AUTOMATION_STATES = [
     withLamp({schedules: [{}]}),
     ...openLampSchedules,
     updateDevices({httpStatus: 500, isBleWriteRefused: true}),
-    press('Entry 1 enabled', 'switch'),
+    pressControl('Entry 1 enabled', 'switch'),
     waitForText('didn’t accept the change'),
   ),
   defineState(
     'schedules-undo-toast',
     HOME,
     ...openZoneSchedules,
-    press(/^Entry 1,/),
-    press('Delete'),
+    pressControl(/^Entry 1,/),
+    pressControl('Delete'),
     waitForText('Undo'),
   ),
   defineState(
     'schedule-overlap',
     HOME,
     ...openZoneSchedules,
-    press('Add'),
-    press('Mon'),
+    pressControl('Add'),
+    pressControl('Mon'),
   ),
   defineState(
     'schedule-edit-12-hour',
     with12HourClock(HOME),
     ...openZoneSchedules,
-    press(/^Entry 3,/),
+    pressControl(/^Entry 3,/),
   ),
   defineState(
     'schedule-discard-dialog',
     SINGLE,
     ...openLampSchedules,
-    press('Add'),
-    press('Mon'),
-    press('Back'),
+    pressControl('Add'),
+    pressControl('Mon'),
+    pressControl('Back'),
   ),
   defineState('time-picker', SINGLE, ...openPicker),
   defineState('time-picker-12-hour', with12HourClock(SINGLE), ...openPicker),
@@ -87,42 +91,42 @@ export const AUTOMATION_STATES = [
     ...openPicker,
     showTypedTime,
     typeText('Hour', '18'),
-    press('OK'),
+    pressControl('OK'),
   ),
   defineState(
     'quick-setup',
     SINGLE,
     ...openLampSchedules,
-    press('Quick setup'),
+    pressControl('Quick setup'),
   ),
   defineState(
     'quick-setup-dialog',
     withLamp({schedules: [{}]}),
     ...openLampSchedules,
-    press('Quick setup'),
+    pressControl('Quick setup'),
     // A press before the sheet has risen would scroll the page to the button.
     ({page}) => page.waitForTimeout(1000),
-    press('Apply'),
+    pressControl('Apply'),
   ),
   defineState(
     'copy-schedules',
     HOME,
     ...openZoneSchedules,
-    press('Copy schedules'),
+    pressControl('Copy schedules'),
   ),
   defineState(
     'copy-schedules-dialog',
     HOME,
     ...openZoneSchedules,
-    press('Copy schedules'),
-    press(/^Bedroom/, 'checkbox'),
-    press('Copy'),
+    pressControl('Copy schedules'),
+    pressControl(/^Bedroom/, 'checkbox'),
+    pressControl('Copy'),
   ),
   defineState(
     'copy-schedules-no-target',
     withLamp({schedules: [{}]}),
     ...openLampSchedules,
-    press('Copy schedules'),
+    pressControl('Copy schedules'),
   ),
   defineState(
     'auto-mode',

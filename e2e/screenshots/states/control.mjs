@@ -4,7 +4,7 @@ import {
   EMPTY,
   HOME,
   openCard,
-  press,
+  pressControl,
   scrollToText,
   SINGLE,
   skipUntilText,
@@ -15,7 +15,7 @@ import {
 
 const openLamp = openCard('Desk lamp');
 const openZone = openCard('Living room');
-const openAttention = press(/needs attention/);
+const openAttention = pressControl(/needs attention/);
 const EMPTY_ZONE = {home: {zones: [{name: 'Attic'}], lights: [{}]}};
 
 export const CONTROL_STATES = [
@@ -30,7 +30,7 @@ export const CONTROL_STATES = [
   defineState(
     'home-all-off-toast',
     HOME,
-    press('All off'),
+    pressControl('All off'),
     waitForText('Undo'),
   ),
   defineState('attention', HOME, openAttention),
@@ -59,7 +59,7 @@ export const CONTROL_STATES = [
   ),
   defineState('light-off', HOME, openLamp),
   defineState('light-offline', HOME, openCard('Garage')),
-  defineState('light-menu', SINGLE, openLamp, press('More options')),
+  defineState('light-menu', SINGLE, openLamp, pressControl('More options')),
   defineState(
     'light-remove-dialog',
     SINGLE,
@@ -72,7 +72,7 @@ export const CONTROL_STATES = [
     openLamp,
     chooseMenuItem('Rename'),
     typeText('Name', ''),
-    press('Save'),
+    pressControl('Save'),
   ),
   defineState('light-move', HOME, openLamp, chooseMenuItem('Move to zone')),
   defineState('zone', HOME, openZone),
@@ -83,31 +83,41 @@ export const CONTROL_STATES = [
     scrollToText('Lights in this zone'),
   ),
   defineState('zone-empty', EMPTY_ZONE, openCard('Attic')),
-  defineState('zone-edit', HOME, openZone, press('Edit')),
+  defineState('zone-edit', HOME, openZone, pressControl('Edit')),
   defineState(
     'zone-delete-dialog',
     HOME,
     openZone,
-    press('Edit'),
-    press('Delete zone'),
+    pressControl('Edit'),
+    pressControl('Delete zone'),
   ),
-  defineState('scenes', HOME, press('Edit scenes')),
+  defineState('scenes', HOME, pressControl('Edit scenes')),
   defineState(
     'scenes-empty',
     {home: {lights: [{}], scenes: [{name: 'Reading'}]}},
-    press('Edit scenes'),
-    press(/^Reading/),
-    press('Delete scene'),
-    press('Delete'),
+    pressControl('Edit scenes'),
+    pressControl(/^Reading/),
+    pressControl('Delete scene'),
+    pressControl('Delete'),
     waitForText('No scenes yet'),
   ),
-  defineState('scene-edit', HOME, press('Edit scenes'), press(/^Reading/)),
-  defineState('scene-error', SINGLE, press('New scene'), press('Save')),
-  defineState('settings', SINGLE, press('Settings')),
+  defineState(
+    'scene-edit',
+    HOME,
+    pressControl('Edit scenes'),
+    pressControl(/^Reading/),
+  ),
+  defineState(
+    'scene-error',
+    SINGLE,
+    pressControl('New scene'),
+    pressControl('Save'),
+  ),
+  defineState('settings', SINGLE, pressControl('Settings')),
   defineState(
     'settings-clear-dialog',
     SINGLE,
-    press('Settings'),
-    press(/^Clear all data/),
+    pressControl('Settings'),
+    pressControl(/^Clear all data/),
   ),
 ];

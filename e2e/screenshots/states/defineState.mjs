@@ -4,11 +4,12 @@
  */
 export const defineState = (name, launch, ...steps) => ({name, launch, steps});
 
-export const press = (name, role) => actions => actions.press(name, role);
-export const openCard = name => press(new RegExp(`^${name},`));
+export const pressControl = (name, role) => actions =>
+  actions.pressControl(name, role);
+export const openCard = name => pressControl(new RegExp(`^${name},`));
 export const chooseMenuItem = name => async actions => {
-  await actions.press('More options');
-  await actions.press(name, 'menuitem');
+  await actions.pressControl('More options');
+  await actions.pressControl(name, 'menuitem');
 };
 export const typeText =
   (label, text) =>

@@ -2,7 +2,7 @@ import {
   chooseMenuItem,
   defineState,
   openCard,
-  press,
+  pressControl,
   skipUntilText,
   waitForText,
 } from './defineState.mjs';
@@ -42,8 +42,8 @@ const openWideLight = openCard(WIDE_NAME);
 
 export const LONG_NAME_STATES = [
   defineLongState('home'),
-  defineLongState('toast', press('All off'), waitForText('Undo')),
-  defineLongState('attention', press(/needs attention/)),
+  defineLongState('toast', pressControl('All off'), waitForText('Undo')),
+  defineLongState('attention', pressControl(/needs attention/)),
   defineLongState('light', openWideLight),
   defineLongState(
     'remove-dialog',
@@ -58,14 +58,18 @@ export const LONG_NAME_STATES = [
     chooseMenuItem('Move to zone'),
   ),
   defineLongState('zone', openZone),
-  defineLongState('zone-edit', openZone, press('Edit')),
+  defineLongState('zone-edit', openZone, pressControl('Edit')),
   defineLongState(
     'schedules-pending',
 
     openZone,
-    press(/^Schedules/),
-    press('Entry 1 enabled', 'switch'),
+    pressControl(/^Schedules/),
+    pressControl('Entry 1 enabled', 'switch'),
     waitForText(/is offline$/),
   ),
-  defineLongState('scene-edit', press('Edit scenes'), press(/^W/)),
+  defineLongState(
+    'scene-edit',
+    pressControl('Edit scenes'),
+    pressControl(/^W/),
+  ),
 ];

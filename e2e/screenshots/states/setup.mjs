@@ -5,7 +5,7 @@ import {
   HOME,
   openCard,
   typeCorrectPassword,
-  press,
+  pressControl,
   SINGLE,
   skipUntilText,
   typeText,
@@ -13,19 +13,22 @@ import {
   waitForText,
 } from './defineState.mjs';
 
-const openScan = press('Add a light');
-const openWifi = [openScan, press(/^LED-4F2A/)];
+const openScan = pressControl('Add a light');
+const openWifi = [openScan, pressControl(/^LED-4F2A/)];
 const sendPassword = password => [
   typeText('Password', password),
-  press('Send'),
+  pressControl('Send'),
 ];
 const openName = [
   ...openWifi,
   typeCorrectPassword,
-  press('Send'),
+  pressControl('Send'),
   skipUntilText('Name your light'),
 ];
-const openChangeWifi = [press('Settings'), press(/^Change Wi-Fi/)];
+const openChangeWifi = [
+  pressControl('Settings'),
+  pressControl(/^Change Wi-Fi/),
+];
 const holdPermissionPrompt = ({page}) =>
   page.evaluate(() => {
     window.simulator.phone.requestPermission = () => new Promise(() => {});
@@ -96,7 +99,7 @@ export const SETUP_STATES = [
     updateDevices({joinResponse: 'silent'}),
     ...openWifi,
     typeCorrectPassword,
-    press('Send'),
+    pressControl('Send'),
     waitForText('Joining'),
     ({page}) => page.clock.fastForward(12000),
   ),
@@ -112,10 +115,10 @@ export const SETUP_STATES = [
     'name-new-zone-error',
     EMPTY,
     ...openName,
-    press('New zone', 'radio'),
-    press('Save'),
+    pressControl('New zone', 'radio'),
+    pressControl('Save'),
   ),
-  defineState('name-leave-dialog', EMPTY, ...openName, press('Back')),
+  defineState('name-leave-dialog', EMPTY, ...openName, pressControl('Back')),
   defineState(
     'reprovision',
     SINGLE,
@@ -129,7 +132,7 @@ export const SETUP_STATES = [
     updateDevices({joinResponse: 'silent'}),
     ...openChangeWifi,
     typeCorrectPassword,
-    press(/^Send to/),
+    pressControl(/^Send to/),
     waitForText('Joining'),
   ),
   defineState(
@@ -137,7 +140,7 @@ export const SETUP_STATES = [
     SINGLE,
     ...openChangeWifi,
     typeCorrectPassword,
-    press(/^Send to/),
+    pressControl(/^Send to/),
     skipUntilText('1 of 1 joined'),
   ),
 ];
