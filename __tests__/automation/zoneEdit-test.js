@@ -110,7 +110,7 @@ describe('Zone edit', () => {
 });
 
 describe('deleting a zone', () => {
-  test('closes its screens, even with unsaved changes, and ungroups its members', async () => {
+  test('closes its screens, even with unsaved changes', async () => {
     await launchZone();
     await openZoneEdit();
     typeText('Name', 'Study');
@@ -118,10 +118,18 @@ describe('deleting a zone', () => {
     await deleteZone();
 
     expect(getHeading('Lights')).toBeOnTheScreen();
+  });
+
+  test('ungroups its members', async () => {
+    await launchZone();
+    await openZoneEdit();
+
+    await deleteZone();
+
     expect(getCard('Ceiling')).toBeOnTheScreen();
   });
 
-  test('deletes its settings, and gives members their own schedules', async () => {
+  test('deletes its schedules only', async () => {
     const app = await launchZone({
       schedules: [MONDAY_EVENING],
       members: [{schedules: [FRIDAY_MORNING]}, {}],
@@ -131,6 +139,17 @@ describe('deleting a zone', () => {
     await deleteZone();
 
     expect(app.readRecords('Schedule')).toMatchObject([FRIDAY_MORNING]);
+  });
+
+  test('gives members their own schedules', async () => {
+    const app = await launchZone({
+      schedules: [MONDAY_EVENING],
+      members: [{schedules: [FRIDAY_MORNING]}, {}],
+    });
+    await openZoneEdit();
+
+    await deleteZone();
+
     expect(app.getLight('Ceiling').schedules).toEqual([
       toPayload(FRIDAY_MORNING),
     ]);
