@@ -6,7 +6,6 @@ import {Icon} from './Icon';
 
 export const ChoiceChip = ({
   label,
-  accessibleName = label,
   icon,
   background = 'surfaceVariant',
   isSelected = false,
@@ -26,7 +25,7 @@ export const ChoiceChip = ({
     <View
       style={[tw`rounded-xl`, background === 'surface' && SHADOW_STYLE, style]}>
       <Chip
-        accessibilityLabel={accessibleName}
+        accessibilityLabel={label}
         icon={icon && renderIcon}
         selected={isSelected}
         showSelectedCheck={false}
