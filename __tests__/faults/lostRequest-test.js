@@ -1,7 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {getButton} from '../support/actions';
 import {advanceTime} from '../support/app';
-import {NO_CONNECTION, openDeskLamp} from '../support/setup';
+import {NO_CONNECTION, NO_WIFI, openDeskLamp, POLL_MS} from '../support/setup';
 import {waitForPoll} from './sampling';
 
 const WIFI_ONLY = {device: {isBleReachable: false}};
@@ -44,3 +44,20 @@ test('a light on Wi-Fi shows offline within 12 s despite a command', async () =>
 
   expect(screen.getByText('Offline')).toBeOnTheScreen();
 });
+
+test.each([0, 1000, 2000, 3000, 4000])(
+  'a light on Bluetooth, lost %i ms into a poll cycle, shows offline within 12 s despite a command',
+  async phaseMs => {
+    const commandDelayMs = 1500;
+    const app = await openDeskLamp({device: NO_WIFI});
+    // The idle connection closes during this time.
+    await advanceTime(5 * POLL_MS + phaseMs);
+    await app.updateLight('Desk lamp', NO_CONNECTION);
+    await advanceTime(commandDelayMs);
+
+    fireEvent.press(getButton('80%'));
+    await advanceTime(12000 - commandDelayMs);
+
+    expect(screen.getByText('Offline')).toBeOnTheScreen();
+  },
+);

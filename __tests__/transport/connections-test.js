@@ -200,3 +200,21 @@ describe('a write', () => {
     await expect(setBrightness(80)).rejects.toMatchObject({reason});
   });
 });
+
+test("a state does not wait for the other lights' settings", async () => {
+  const {transport, lights, simulator} = await createBluetoothTransport({
+    lightCount: 12,
+  });
+  const pushes = lights.map(light =>
+    transport.putSchedules(light, [LONGEST_ENTRY]),
+  );
+  await advanceTimers(0);
+
+  await runUntilSettled(transport.setState(lights.at(-1), toState(80)));
+
+  const waitingDevices = simulator
+    .getDevices()
+    .filter(({schedules}) => schedules.length === 0);
+  expect(waitingDevices.length).toBeGreaterThan(0);
+  await runUntilSettled(Promise.all(pushes));
+});

@@ -9,7 +9,7 @@ const OFFLINE_FAILURE_COUNT = 3;
 // Android runs 64 requests at once. The rest of them are left to commands.
 const MAX_CONCURRENT_POLLS = 56;
 
-/** Polls each light on its own timer, so that a timeout delays no other light. */
+/** Polls each light on its own timer, within MAX_CONCURRENT_POLLS. */
 export const createPoller = ({dispatch, getState, lightTransport}) => {
   const requestQueue = new PQueue({concurrency: MAX_CONCURRENT_POLLS});
   const reportBuffer = createReportBuffer({dispatch, getState});

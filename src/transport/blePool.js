@@ -1,3 +1,4 @@
+import attempt from 'lodash/attempt';
 import PQueue from 'p-queue';
 import {createBleConnection} from './bleConnection';
 import {createUnreachableError} from './errors';
@@ -72,29 +73,35 @@ export const createBlePool = adapter => {
     }
   };
 
+  const runTask = async (deviceId, task, signal) => {
+    if (signal.aborted || !adapter.isReady()) {
+      throw createUnreachableError(
+        `Connecting to deviceId=${deviceId} was cancelled`,
+      );
+    }
+    const entry = acquireEntry(deviceId);
+    const {connection} = entry;
+    const closeOnAbort = () => connection.closeConnection();
+    signal.addEventListener('abort', closeOnAbort);
+    try {
+      if (!connection.isOpen()) {
+        await allReleased;
+        await connection.openConnection();
+      }
+      return await task(connection);
+    } finally {
+      signal.removeEventListener('abort', closeOnAbort);
+      releaseEntry(entry);
+    }
+  };
+
   /** Runs `task(connection)` once a connection to `deviceId` is open. */
   const runWithConnection = (deviceId, task, signal) =>
-    taskQueue.add(async () => {
-      if (signal.aborted || !adapter.isReady()) {
-        throw createUnreachableError(
-          `Connecting to deviceId=${deviceId} was cancelled`,
-        );
-      }
-      const entry = acquireEntry(deviceId);
-      const {connection} = entry;
-      const closeOnAbort = () => connection.closeConnection();
-      signal.addEventListener('abort', closeOnAbort);
-      try {
-        if (!connection.isOpen()) {
-          await allReleased;
-          await connection.openConnection();
-        }
-        return await task(connection);
-      } finally {
-        signal.removeEventListener('abort', closeOnAbort);
-        releaseEntry(entry);
-      }
-    });
+    taskQueue.add(() => runTask(deviceId, task, signal), {id: deviceId});
+
+  /** Moves a waiting task of `deviceId`, if there is one, ahead of the others. */
+  const prioritizeDevice = deviceId =>
+    attempt(() => taskQueue.setPriority(deviceId, 1));
 
   /** While `value` is false, a connection closes as soon as it is idle. */
   const setKeepingIdle = value => {
@@ -111,6 +118,7 @@ export const createBlePool = adapter => {
   );
 
   return {
+    prioritizeDevice,
     runWithConnection,
     setKeepingIdle,
     isConnected: deviceId =>

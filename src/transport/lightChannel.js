@@ -3,7 +3,7 @@ import PQueue from 'p-queue';
 import {createUnreachableError} from './errors';
 import {waitForDelay} from './events';
 import {COMMAND_UUID} from './gatt';
-import {createStateMessage} from './messages';
+import {createStateMessage, isStateMessage} from './messages';
 import {isRecent} from './timestamps';
 
 const ADVERTISEMENT_TIMEOUT_MS = 2000;
@@ -49,14 +49,19 @@ export const createLightChannel = ({light, wifi, ble, signal}) => {
 
   const isOnBluetooth = () => isWifiFailing && presence.isInRange(deviceId);
 
-  const writeOverWifi = message =>
-    runOverWifi(() => wifi.writeMessage(message));
-
   const readOverWifi = () => {
     activeRead ??= runOverWifi(wifi.readState).finally(() => {
       activeRead = null;
     });
     return activeRead;
+  };
+
+  const writeOverWifi = async message => {
+    // Sharing this read with the polls keeps it from delaying "offline".
+    if (isWifiFailing) {
+      await readOverWifi();
+    }
+    await runOverWifi(() => wifi.writeMessage(message));
   };
 
   const requireAdvertisement = async abortSignal => {
@@ -71,15 +76,16 @@ export const createLightChannel = ({light, wifi, ble, signal}) => {
 
   const writeOverBluetooth = async message => {
     await requireAdvertisement(signal);
+    const writeCommand = connection => {
+      bleFailureCount = 0;
+      return connection.writeJson(COMMAND_UUID, message.body);
+    };
+    const delivery = pool.runWithConnection(deviceId, writeCommand, signal);
+    if (isStateMessage(message)) {
+      pool.prioritizeDevice(deviceId);
+    }
     try {
-      await pool.runWithConnection(
-        deviceId,
-        connection => {
-          bleFailureCount = 0;
-          return connection.writeJson(COMMAND_UUID, message.body);
-        },
-        signal,
-      );
+      await delivery;
     } catch (error) {
       bleFailureCount += 1;
       bleFailedAtMs = Date.now();
@@ -164,6 +170,8 @@ export const createLightChannel = ({light, wifi, ble, signal}) => {
   const writeState = async state => {
     const command = waitingCommand ?? {};
     command.state = state;
+    // The state waits for this light's write, so that must not wait for others.
+    pool.prioritizeDevice(deviceId);
     if (!waitingCommand) {
       waitingCommand = command;
       command.delivery = writeQueue.add(

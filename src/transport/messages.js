@@ -31,6 +31,8 @@ export const createStateMessage = ({isOn, brightness}) => ({
   body: {on: isOn, brightness},
 });
 
+export const isStateMessage = message => message.path === '/state';
+
 export const createSchedulesMessage = body => ({
   method: 'PUT',
   path: '/schedules',
