@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {SCENARIOS} from '../../dev/scenarios';
-import {expectToast, pressButton} from '../support/actions';
+import {expectToast, pressButton, toggleSwitch} from '../support/actions';
 import {advanceTime, launchApp} from '../support/app';
 import {NO_CONNECTION, NO_WIFI} from '../support/setup';
 import {getLevels, launchConnectedApp} from '../support/wholeHome';
@@ -106,4 +106,16 @@ test('names every light that it could not reach', async () => {
   });
   await pressButton('All off');
   expectToast('Couldn’t reach Attic, Cellar, Garage and Shed.');
+});
+
+test('a late failure offers no Undo once another command has followed', async () => {
+  const app = await launchConnectedApp(createHome());
+  await app.updateLight('Porch', NO_CONNECTION);
+  await pressButton('All off');
+
+  await toggleSwitch('Hall power');
+  await advanceTime(3500);
+
+  expectToast('Couldn’t reach Porch.');
+  expect(screen.queryByRole('button', {name: 'Undo'})).toBeNull();
 });

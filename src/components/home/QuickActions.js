@@ -38,7 +38,7 @@ export const QuickActions = () => {
   const lastAllOff = useRef(null);
 
   const turnAllOff = async () => {
-    const {previousStates, completion} = dispatch(switchAllOff());
+    const {previousStates, completion, isLatest} = dispatch(switchAllOff());
     haptics.triggerTap();
     const isRepeat = isRepeatedTap(lastAllOff.current, previousStates);
     const states = isRepeat ? lastAllOff.current.states : previousStates;
@@ -55,7 +55,10 @@ export const QuickActions = () => {
     const unreachedLights = await completion;
     if (unreachedLights.length > 0 && lastAllOff.current === allOff) {
       allOff.timestampMs = Date.now();
-      showToast(describeUnreachedLights(unreachedLights), options);
+      showToast(
+        describeUnreachedLights(unreachedLights),
+        isLatest() ? options : {},
+      );
     }
   };
 

@@ -1,4 +1,6 @@
+import isEqual from 'lodash/isEqual';
 import keyBy from 'lodash/keyBy';
+import mapValues from 'lodash/mapValues';
 import partition from 'lodash/partition';
 import uniqueId from 'lodash/uniqueId';
 import {applyBrightness, applyPower, applyState} from '../../domain/brightness';
@@ -95,8 +97,8 @@ export const applyLightStates = states => (dispatch, getState) => {
 };
 
 /**
- * Returns {previousStates, completion}: the states that Undo restores, and the
- * promise of `setLightStates`.
+ * Returns {previousStates, completion, isLatest}: the states that Undo restores,
+ * the promise of `setLightStates`, and a check that no command has followed.
  */
 export const switchAllOff = () => (dispatch, getState) => {
   const previousStates = [];
@@ -109,7 +111,10 @@ export const switchAllOff = () => (dispatch, getState) => {
       return applyPower(output, false);
     }),
   );
-  return {previousStates, completion};
+  const getCommandIds = () => mapValues(getState().status, 'commandId');
+  const commandIds = getCommandIds();
+  const isLatest = () => isEqual(getCommandIds(), commandIds);
+  return {previousStates, completion, isLatest};
 };
 
 /** Opens the Bluetooth connection of a light whose screen is showing. */
