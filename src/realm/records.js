@@ -1,29 +1,35 @@
 import isEqual from 'lodash/isEqual';
+import keyBy from 'lodash/keyBy';
 import mapValues from 'lodash/mapValues';
+import {COLLECTIONS} from './schemas';
 
 // A snapshot holds every record as a plain object: {[collection]: {[key]: record}}.
-const COLLECTIONS = {
-  lights: {schemaName: 'Light', keyName: 'id'},
-  zones: {schemaName: 'Zone', keyName: 'id'},
-  schedules: {schemaName: 'Schedule', keyName: 'id'},
-  autoSettings: {schemaName: 'AutoSetting', keyName: 'targetId'},
-  syncRecords: {schemaName: 'SyncRecord', keyName: 'id'},
-  scenes: {schemaName: 'Scene', keyName: 'id'},
-};
+
+// Reading the schema's properties is faster than `toJSON`, which enumerates them.
+const toRecord = (object, {properties}) =>
+  object &&
+  mapValues(properties, (type, name) =>
+    type.endsWith('[]') ? object[name].toJSON() : object[name],
+  );
 
 export const readSnapshot = realm =>
-  mapValues(COLLECTIONS, ({schemaName, keyName}) =>
-    Object.fromEntries(
-      realm
-        .objects(schemaName)
-        .map(object => [object[keyName], object.toJSON()]),
+  mapValues(COLLECTIONS, schema =>
+    keyBy(
+      realm.objects(schema.name).map(object => toRecord(object, schema)),
+      schema.primaryKey,
     ),
   );
 
 /** Rereads `keys`. Unchanged records and collections keep their identity. */
-const refreshCollection = (realm, {schemaName}, records, keys) => {
+const refreshCollection = (realm, schema, records, keys) => {
   const changes = [...keys]
-    .map(key => [key, realm.objectForPrimaryKey(schemaName, key)?.toJSON()])
+    .map(key => [
+      key,
+      toRecord(
+        realm.objectForPrimaryKey(schema.name, key) ?? undefined,
+        schema,
+      ),
+    ])
     .filter(([key, record]) => !isEqual(record, records[key]));
   if (changes.length === 0) {
     return records;
@@ -45,15 +51,15 @@ const createTransaction = (realm, initialSnapshot) => {
 
   /** Creates the record, or updates the given properties of an existing one. */
   const putRecord = (collection, values) => {
-    const {schemaName, keyName} = COLLECTIONS[collection];
-    realm.create(schemaName, values, 'modified');
-    changedKeys[collection].add(values[keyName]);
+    const {name, primaryKey} = COLLECTIONS[collection];
+    realm.create(name, values, 'modified');
+    changedKeys[collection].add(values[primaryKey]);
   };
 
   const deleteRecords = (collection, query = 'TRUEPREDICATE', ...args) => {
-    const {schemaName, keyName} = COLLECTIONS[collection];
-    const objects = realm.objects(schemaName).filtered(query, ...args);
-    objects.forEach(object => changedKeys[collection].add(object[keyName]));
+    const {name, primaryKey} = COLLECTIONS[collection];
+    const objects = realm.objects(name).filtered(query, ...args);
+    objects.forEach(object => changedKeys[collection].add(object[primaryKey]));
     realm.delete(objects);
   };
 

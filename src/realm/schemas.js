@@ -96,15 +96,17 @@ const SceneSchema = {
   },
 };
 
+// The top-level schemas, by their name in the store.
+export const COLLECTIONS = {
+  lights: LightSchema,
+  zones: ZoneSchema,
+  schedules: ScheduleSchema,
+  autoSettings: AutoSettingSchema,
+  syncRecords: SyncRecordSchema,
+  scenes: SceneSchema,
+};
+
 export const REALM_CONFIG = {
   schemaVersion: 1,
-  schema: [
-    LightSchema,
-    ZoneSchema,
-    ScheduleSchema,
-    AutoSettingSchema,
-    SyncRecordSchema,
-    SceneStateSchema,
-    SceneSchema,
-  ],
+  schema: [...Object.values(COLLECTIONS), SceneStateSchema],
 };
