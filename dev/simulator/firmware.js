@@ -60,7 +60,7 @@ export const createFirmware = ({controller, wifiClient, faults, onRequest}) => {
 
     /** Both bodies are raw text. `isBusy` is true during another request. */
     handleHttpRequest: ({method, path, body}, {isBusy = false} = {}) => {
-      const request = {method, path, body: parseJson(body)};
+      const request = {method, path, body: body ? parseJson(body) : null};
       const formStatus = validateRequest(request);
       const status = isBusy ? 503 : (faults.httpStatus ?? formStatus);
       if (formStatus === 200 && isSuccessStatus(status)) {

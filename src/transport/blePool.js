@@ -1,4 +1,3 @@
-import attempt from 'lodash/attempt';
 import PQueue from 'p-queue';
 import {createBleConnection} from './bleConnection';
 import {createUnreachableError} from './errors';
@@ -20,6 +19,8 @@ export const createBlePool = adapter => {
   const attemptQueue = new PQueue({concurrency: 1});
   // Ordered from least to most recently used.
   const entries = new Map();
+  // The deviceId of each task that waits in `taskQueue`.
+  const waitingDeviceIds = [];
   const listeners = new Set();
   let allReleased = Promise.resolve();
   let isKeepingIdle = false;
@@ -96,12 +97,21 @@ export const createBlePool = adapter => {
   };
 
   /** Runs `task(connection)` once a connection to `deviceId` is open. */
-  const runWithConnection = (deviceId, task, signal) =>
-    taskQueue.add(() => runTask(deviceId, task, signal), {id: deviceId});
+  const runWithConnection = (deviceId, task, signal) => {
+    waitingDeviceIds.push(deviceId);
+    const startTask = () => {
+      waitingDeviceIds.splice(waitingDeviceIds.indexOf(deviceId), 1);
+      return runTask(deviceId, task, signal);
+    };
+    return taskQueue.add(startTask, {id: deviceId});
+  };
 
   /** Moves a waiting task of `deviceId`, if there is one, ahead of the others. */
-  const prioritizeDevice = deviceId =>
-    attempt(() => taskQueue.setPriority(deviceId, 1));
+  const prioritizeDevice = deviceId => {
+    if (waitingDeviceIds.includes(deviceId)) {
+      taskQueue.setPriority(deviceId, 1);
+    }
+  };
 
   /** While `value` is false, a connection closes as soon as it is idle. */
   const setKeepingIdle = value => {
