@@ -1,3 +1,4 @@
+import {createUnreachableError} from './errors';
 import {waitForEvent} from './events';
 import {isRecent} from './timestamps';
 
@@ -53,11 +54,8 @@ export const createBlePresence = ({adapter, scanner, pool}) => {
         ADVERTISEMENT_LIFETIME_MS + scanner.getBlockedDurationMs(),
       ));
 
-  /** Resolves true once `deviceId` is in range, or false after `timeoutMs`. */
+  /** Resolves once `deviceId` is in range, and rejects after `timeoutMs`. */
   const waitUntilInRange = async (deviceId, {timeoutMs, signal}) => {
-    if (isInRange(deviceId) || !adapter.isReady()) {
-      return isInRange(deviceId);
-    }
     const subscribeToAdvertisements = onAdvertisement =>
       scanner.subscribeToScan(event => {
         recordAdvertisement(event);
@@ -65,12 +63,16 @@ export const createBlePresence = ({adapter, scanner, pool}) => {
           onAdvertisement(event);
         }
       });
-    await waitForEvent({
-      subscribe: subscribeToAdvertisements,
-      timeoutMs,
-      signal,
-    });
-    return isInRange(deviceId);
+    if (adapter.isReady() && !isInRange(deviceId)) {
+      await waitForEvent({
+        subscribe: subscribeToAdvertisements,
+        timeoutMs,
+        signal,
+      });
+    }
+    if (!isInRange(deviceId)) {
+      throw createUnreachableError(`deviceId=${deviceId} is not advertising`);
+    }
   };
 
   // A light does not advertise while connected, so closing counts as a sighting.

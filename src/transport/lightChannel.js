@@ -64,15 +64,11 @@ export const createLightChannel = ({light, wifi, ble, signal}) => {
     await runOverWifi(() => wifi.writeMessage(message));
   };
 
-  const requireAdvertisement = async abortSignal => {
-    const isInRange = await presence.waitUntilInRange(deviceId, {
+  const requireAdvertisement = abortSignal =>
+    presence.waitUntilInRange(deviceId, {
       timeoutMs: ADVERTISEMENT_TIMEOUT_MS,
       signal: abortSignal,
     });
-    if (!isInRange) {
-      throw createUnreachableError(`deviceId=${deviceId} is not advertising`);
-    }
-  };
 
   const writeOverBluetooth = async message => {
     await requireAdvertisement(signal);

@@ -1,5 +1,5 @@
 import {JOIN_TIMEOUT_MS} from '../domain/credentials';
-import {createUnreachableError, TransportError} from './errors';
+import {TransportError} from './errors';
 import {waitForDelay, waitForEvent} from './events';
 import {PROVISION_UUID} from './gatt';
 
@@ -40,13 +40,10 @@ const sendCredentials = async (pool, connection, request) => {
 const requestJoin = async ({pool, presence}, request) => {
   const {deviceId, onProgress, signal} = request;
   onProgress('connecting');
-  const isInRange = await presence.waitUntilInRange(deviceId, {
+  await presence.waitUntilInRange(deviceId, {
     timeoutMs: ADVERTISEMENT_TIMEOUT_MS,
     signal,
   });
-  if (!isInRange) {
-    throw createUnreachableError(`deviceId=${deviceId} is not advertising`);
-  }
   const {ipAddress, errorReason} = await pool.runWithConnection(
     deviceId,
     connection =>

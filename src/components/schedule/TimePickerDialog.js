@@ -8,7 +8,7 @@ import {IconButton} from '../common/IconButton';
 import {ClockFace} from './ClockFace';
 import {TypedTimeFields} from './TypedTimeFields';
 
-// The clock face does not fit a narrower window.
+// The clock face does not fit on a narrower screen.
 const MIN_CLOCK_WIDTH = 350;
 
 /**
