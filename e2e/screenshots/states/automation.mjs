@@ -83,6 +83,14 @@ export const AUTOMATION_STATES = [
     pressControl('Mon'),
     pressControl('Back'),
   ),
+  defineState(
+    'copy-to-auto-dialog',
+    HOME,
+    ...openZoneSchedules,
+    pressControl('Copy schedules'),
+    pressControl(/^Porch/, 'checkbox'),
+    pressControl('Copy'),
+  ),
   defineState('time-picker', SINGLE, ...openPicker),
   defineState('time-picker-12-hour', with12HourClock(SINGLE), ...openPicker),
   defineState(

@@ -16,6 +16,7 @@ import {
 const openLamp = openCard('Desk lamp');
 const openZone = openCard('Living room');
 const openAttention = pressControl(/needs attention/);
+const BLUETOOTH_LIGHT = {device: {isWifiReachable: false}};
 const EMPTY_ZONE = {home: {zones: [{name: 'Attic'}], lights: [{}]}};
 
 export const CONTROL_STATES = [
@@ -34,6 +35,11 @@ export const CONTROL_STATES = [
     waitForText('Undo'),
   ),
   defineState('attention', HOME, openAttention),
+  defineState(
+    'attention-several-on-bluetooth',
+    {home: {lights: [{}, BLUETOOTH_LIGHT, BLUETOOTH_LIGHT, BLUETOOTH_LIGHT]}},
+    openAttention,
+  ),
   defineState(
     'attention-resolved',
     HOME,
@@ -75,6 +81,24 @@ export const CONTROL_STATES = [
     pressControl('Save'),
   ),
   defineState('light-move', HOME, openLamp, chooseMenuItem('Move to zone')),
+  defineState(
+    'light-move-paused',
+    HOME,
+    openCard('Porch'),
+    chooseMenuItem('Move to zone'),
+    pressControl(/^Living room/, 'radio'),
+  ),
+  defineState(
+    'zone-partly-auto',
+    {
+      home: {
+        zones: [{name: 'Living room'}],
+        lights: [{zone: 'Living room', auto: {}}, {zone: 'Living room'}],
+      },
+    },
+    openZone,
+    scrollToText('On for 1 of 2'),
+  ),
   defineState('zone', HOME, openZone),
   defineState(
     'zone-members',

@@ -136,6 +136,15 @@ export const SETUP_STATES = [
     waitForText('Joining'),
   ),
   defineState(
+    'change-wifi-not-found',
+    HOME,
+    ...openChangeWifi,
+    typeText('Network name', 'HomeNet-5G'),
+    typeCorrectPassword,
+    pressControl(/^Send to/),
+    skipUntilText('Check the network name'),
+  ),
+  defineState(
     'change-wifi-done',
     SINGLE,
     ...openChangeWifi,
